@@ -1,0 +1,2 @@
+export {routes} from './routes.js';
+export {readDay, readTrending} from './service.js';

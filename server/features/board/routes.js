@@ -1,0 +1,53 @@
+import {PERIOD_DAYS} from '../../../domain/days.js';
+import {wholeList} from '../../platform/paging.js';
+import * as schema from '../../platform/schemas.js';
+import {sharedReply} from '../../platform/sharedReply.js';
+import {productSchema} from '../products/index.js';
+import {readDay, readTrending} from './service.js';
+
+export const routes = async (app, {context}) => {
+  app.get(
+    '/days/:day',
+    {
+      config: {access: 'anyone'},
+      schema: {
+        summary: "A day's launches in rank order",
+        params: schema.object({
+          day: {...schema.text, description: 'YYYY-MM-DD, or `today`'},
+        }),
+        response: {
+          200: schema.object({
+            day: schema.day,
+            today: schema.day,
+            items: schema.arrayOf(productSchema),
+            nearestDay: schema.nullable(schema.day),
+          }),
+        },
+      },
+    },
+    sharedReply(context, ({params}) => readDay(context, params.day)),
+  );
+
+  app.get(
+    '/trending',
+    {
+      config: {access: 'anyone'},
+      schema: {
+        summary: 'The 100 most voted launches of the last 7, 30 or 365 days',
+        querystring: schema.object(
+          {},
+          {
+            period: {
+              ...schema.oneOf(Object.keys(PERIOD_DAYS)),
+              default: 'week',
+            },
+          },
+        ),
+        response: {200: schema.listOf(productSchema)},
+      },
+    },
+    sharedReply(context, async ({query}) =>
+      wholeList(await readTrending(context, query.period)),
+    ),
+  );
+};

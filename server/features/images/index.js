@@ -1,0 +1,2 @@
+export {imageRoutes, sendImage} from './routes.js';
+export {deleteImages, imageUrl, storeImage} from './service.js';

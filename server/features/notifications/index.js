@@ -1,0 +1,4 @@
+export const recordUpvotes = async () => {};
+export const withdrawUpvotes = async () => {};
+export const recordFollow = async () => {};
+export const withdrawFollow = async () => {};

@@ -1,0 +1,29 @@
+export {
+  adjustCommentCounts,
+  adjustVoteCounts,
+  lockProducts,
+} from './counters.js';
+export {checkProduct} from './draft.js';
+export {productNotFound, readAnyProduct, readProduct} from './read.js';
+export {productDetailSchema, routes} from './routes.js';
+export {
+  dayRank,
+  fromProductsAbove,
+  isPublic,
+  productColumns,
+  productFields,
+  productSchema,
+  rankOrder,
+  selectProductPage,
+  selectProducts,
+  unrankedColumns,
+} from './shape.js';
+export {websiteKey} from './website.js';
+export {
+  createProduct,
+  deleteProducts,
+  insertProducts,
+  removeMaker,
+  setProductHidden,
+  updateProduct,
+} from './write.js';

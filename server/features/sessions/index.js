@@ -1,0 +1,2 @@
+export {guardRoutes, refuseSuspended} from './guard.js';
+export {findViewer, openSession} from './service.js';
