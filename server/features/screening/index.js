@@ -1,1 +1,2 @@
-export const refuseBanned = async () => {};
+export {banTerm, listBannedTerms, unbanTerm} from './list.js';
+export {findBannedProblems, refuseBanned} from './screen.js';
