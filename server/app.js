@@ -23,7 +23,7 @@ export const startServer = async (context, {extend} = {}) => {
     childLoggerFactory: log => log,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: settings.TRUSTED_PROXIES,
+    trustProxy: settings.TRUSTED_PROXIES.join(),
     frameworkErrors: refuseAsJson,
   });
   app.setErrorHandler(refuseAsJson);

@@ -35,8 +35,6 @@ create table product_makers (
 
 create index product_makers_by_member on product_makers (member_id, launch_day, product_id);
 
-comment on table product_makers is 'derived';
-
 create function list_product_makers() returns trigger language plpgsql as $$
 begin
   if tg_op = 'UPDATE' then

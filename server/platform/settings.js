@@ -1,4 +1,5 @@
 import {isIPv6} from 'node:net';
+import proxyAddr from '@fastify/proxy-addr';
 import envSchema from 'env-schema';
 import {invalid} from './errors.js';
 import {PROVIDER_SETTINGS} from './providerSettings.js';
@@ -63,6 +64,19 @@ const readPublicUrl = ({PUBLIC_URL, HOST, PORT}) => {
   return url.origin;
 };
 
+const readTrustedProxies = ({TRUSTED_PROXIES = ''}) => {
+  const proxies = TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean);
+  try {
+    proxyAddr.compile(proxies);
+  } catch {
+    throw wrongSetting(
+      'TRUSTED_PROXIES',
+      "your proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+    );
+  }
+  return proxies;
+};
+
 /** Checks `env` against `properties`. An empty value counts as unset. */
 export const parseSettings = (properties, env) => {
   const data = Object.fromEntries(
@@ -78,5 +92,9 @@ export const parseSettings = (properties, env) => {
 
 export const readSettings = env => {
   const settings = parseSettings(SETTINGS, env);
-  return {...settings, PUBLIC_URL: readPublicUrl(settings)};
+  return {
+    ...settings,
+    PUBLIC_URL: readPublicUrl(settings),
+    TRUSTED_PROXIES: readTrustedProxies(settings),
+  };
 };

@@ -1,1 +1,1 @@
-export const attachLive = () => {};
+export {attachLive} from './attach.js';

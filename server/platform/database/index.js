@@ -43,7 +43,8 @@ export const openDatabase = (engine, log) => {
   const camelCase = new CamelCasePlugin({maintainNestedObjectKeys: true});
   return {
     ...queriesOn(kysely.withPlugin(camelCase)),
-    migrate: () => migrate(kysely),
+    hasOneConnection: engine.poolConfig.max === 1,
+    migrate: last => migrate(kysely, last),
     close: async () => {
       await kysely.destroy();
       await engine.close?.();

@@ -4,23 +4,29 @@ import {invalid} from '../errors.js';
 
 const FOLDER = new URL('../../migrations/', import.meta.url);
 
-const getMigrations = async () => {
-  const files = await readdir(FOLDER);
-  const toMigration = file => ({
-    up: async kysely =>
-      sql.raw(await readFile(new URL(file, FOLDER), 'utf8')).execute(kysely),
-  });
-  return Object.fromEntries(files.map(file => [file, toMigration(file)]));
-};
+const toMigration = file => ({
+  up: async kysely =>
+    sql.raw(await readFile(new URL(file, FOLDER), 'utf8')).execute(kysely),
+});
 
-/** Brings the schema up to date, once however many processes start together. */
-export const migrate = async kysely => {
+/** In the order in which they run. The last one names this release's schema. */
+export const MIGRATIONS = (await readdir(FOLDER)).sort();
+
+export const madeByNewerSunup = what =>
+  invalid(`This ${what} comes from a newer Sunup. Upgrade Sunup to open it.`);
+
+/**
+ * Brings the schema up to the migration `last`, once however many processes
+ * start together.
+ */
+export const migrate = async (kysely, last = MIGRATIONS.at(-1)) => {
+  const wanted = MIGRATIONS.slice(0, MIGRATIONS.indexOf(last) + 1);
+  const getMigrations = async () =>
+    Object.fromEntries(wanted.map(file => [file, toMigration(file)]));
   const migrator = new Migrator({db: kysely, provider: {getMigrations}});
   const {error} = await migrator.migrateToLatest();
   if (/previously executed migration .* is missing/.test(error?.message)) {
-    throw invalid(
-      'This database was last used by a newer Sunup. Upgrade Sunup to open it.',
-    );
+    throw madeByNewerSunup('database');
   }
   if (error) {
     throw error;
