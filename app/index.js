@@ -1,0 +1,8 @@
+// Expo's modules replace fetch with one that needs streams, which Hermes lacks.
+import 'expo/virtual/streams';
+import 'react-native-gesture-handler';
+import {AppRegistry} from 'react-native';
+import App from './App';
+import {name} from './app.json';
+
+AppRegistry.registerComponent(name, () => App);
