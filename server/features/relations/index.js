@@ -1,1 +1,2 @@
-export {};
+export {moveFollowers, removeRelationsOf, setFollowing} from './follows.js';
+export {routes} from './routes.js';

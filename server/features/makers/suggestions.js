@@ -1,0 +1,44 @@
+import {sql} from 'kysely';
+import {firstDayOfPeriod, startOfDay} from '../../../domain/days.js';
+import {blockBetween, memberColumns, selectMembers} from '../members/index.js';
+import {isPublic} from '../products/index.js';
+
+const CANDIDATES = 200;
+const SUGGESTIONS = 10;
+
+// An archive's votes have no time of their own, so they count on the launch day.
+const rankMakers = context => {
+  const firstDay = firstDayOfPeriod('month', context.clock.today());
+  return context.cache.read({key: `recentMakers ${firstDay}`}, () =>
+    context.db.rows(sql`
+      select pm.member_id, sum(received.votes)::integer as votes
+      from (
+        select product_id, count(*) as votes from votes
+        where created_at >= ${startOfDay(firstDay)} group by product_id
+        union all
+        select p.id, p.carried_votes from products p
+        where p.launch_day >= ${firstDay} and p.carried_votes > 0 and ${isPublic(context)}
+      ) received
+      join products p on p.id = received.product_id and ${isPublic(context)}
+      cross join unnest(p.maker_ids) as pm (member_id)
+      group by pm.member_id order by votes desc, pm.member_id
+      limit ${sql.lit(CANDIDATES)}`),
+  );
+};
+
+/** Makers whom a member could follow, by upvotes received in the last 30 days. */
+export const suggestMakers = async (context, memberId) => {
+  const ranked = await rankMakers(context);
+  return selectMembers(
+    context,
+    sql`
+      select ${memberColumns}, ranked.votes as recent_upvotes
+      from unnest(
+        ${ranked.map(maker => maker.memberId)}::text[],
+        ${ranked.map(maker => maker.votes)}::integer[]) as ranked (id, votes)
+      join members m on m.id = ranked.id
+      where m.id <> ${memberId} and not m.suspended and not ${blockBetween(sql`m.id`, memberId)}
+        and not exists (select from follows where follower_id = ${memberId} and maker_id = m.id)
+      order by ranked.votes desc, m.id limit ${sql.lit(SUGGESTIONS)}`,
+  );
+};
