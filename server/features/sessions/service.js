@@ -1,8 +1,16 @@
 import {hash, randomBytes} from 'node:crypto';
+import {subHours} from 'date-fns/subHours';
 import {sql} from 'kysely';
 import {newId} from '../../platform/ids.js';
 
+export const SESSION_IDLE_DAYS = 180;
+
+// Noting every use would turn each read into a write.
+const HOURS_BETWEEN_NOTED_USES = 24;
+
 const hashOf = token => hash('sha256', token, 'base64url');
+
+const idleLimit = ({clock}) => subHours(clock.now(), SESSION_IDLE_DAYS * 24);
 
 export const openSession = async ({db, clock}, memberId) => {
   const token = randomBytes(32).toString('base64url');
@@ -12,11 +20,45 @@ export const openSession = async ({db, clock}, memberId) => {
   return token;
 };
 
+const loadViewer = async (context, token) => {
+  const {db, clock} = context;
+  const session = await db.row(sql`
+    select s.id as session_id, s.member_id, s.last_used_at, m.suspended, m.moderator
+    from sessions s join members m on m.id = s.member_id
+    where s.token_hash = ${hashOf(token)} and s.last_used_at > ${idleLimit(context)}`);
+  if (!session) {
+    return undefined;
+  }
+  const {lastUsedAt, ...viewer} = session;
+  if (lastUsedAt < subHours(clock.now(), HOURS_BETWEEN_NOTED_USES)) {
+    await db.rows(sql`
+      update sessions set last_used_at = ${clock.now()} where id = ${viewer.sessionId}`);
+  }
+  return viewer;
+};
+
 /** Who holds `token`, or undefined. */
-export const findViewer = ({db, cache}, token) =>
-  cache.read({key: token, until: 'sessions:closed'}, () =>
-    db.row(sql`
-      select s.id as session_id, s.member_id, m.suspended, m.moderator
-      from sessions s join members m on m.id = s.member_id
-      where s.token_hash = ${hashOf(token)}`),
+export const findViewer = (context, token) =>
+  context.cache.read({key: token, until: 'sessions:closed'}, () =>
+    loadViewer(context, token),
+  );
+
+const closeWhere = async ({db, events}, condition) => {
+  const closed = await db.rows(
+    sql`delete from sessions where ${condition} returning id`,
+  );
+  if (closed.length > 0) {
+    events.emit('sessions:closed', {sessionIds: closed.map(({id}) => id)});
+  }
+};
+
+export const closeSession = (context, sessionId) =>
+  closeWhere(context, sql`id = ${sessionId}`);
+
+export const closeSessionsOf = (context, memberId) =>
+  closeWhere(context, sql`member_id = ${memberId}`);
+
+export const start = context =>
+  context.jobs.every(3600, 'prune sessions', () =>
+    closeWhere(context, sql`last_used_at <= ${idleLimit(context)}`),
   );
