@@ -3,7 +3,14 @@ import {wholeList} from '../../platform/paging.js';
 import * as schema from '../../platform/schemas.js';
 import {sharedReply} from '../../platform/sharedReply.js';
 import {productSchema} from '../products/index.js';
-import {readDay, readTrending} from './service.js';
+import {readDay, readDayAndPrevious, readTrending} from './service.js';
+
+const dayFields = {
+  day: schema.day,
+  today: schema.day,
+  items: schema.arrayOf(productSchema),
+  nearestDay: schema.nullable(schema.day),
+};
 
 export const routes = async (app, {context}) => {
   app.get(
@@ -15,17 +22,18 @@ export const routes = async (app, {context}) => {
         params: schema.object({
           day: {...schema.text, description: 'YYYY-MM-DD, or `today`'},
         }),
+        querystring: schema.object(
+          {},
+          {previous: {...schema.boolean, description: 'Add the day before'}},
+        ),
         response: {
-          200: schema.object({
-            day: schema.day,
-            today: schema.day,
-            items: schema.arrayOf(productSchema),
-            nearestDay: schema.nullable(schema.day),
-          }),
+          200: schema.object(dayFields, {previous: schema.object(dayFields)}),
         },
       },
     },
-    sharedReply(context, ({params}) => readDay(context, params.day)),
+    sharedReply(context, ({params, query}) =>
+      (query.previous ? readDayAndPrevious : readDay)(context, params.day),
+    ),
   );
 
   app.get(

@@ -1,5 +1,10 @@
 import {sql} from 'kysely';
-import {FIRST_DAY, firstDayOfPeriod, isDay} from '../../../domain/days.js';
+import {
+  FIRST_DAY,
+  firstDayOfPeriod,
+  isDay,
+  shiftDay,
+} from '../../../domain/days.js';
 import {invalid} from '../../platform/errors.js';
 import {
   isPublic,
@@ -38,6 +43,14 @@ export const readDay = async (context, dayOrToday) => {
   const nearestDay =
     items.length > 0 ? null : await findNearestDay(context, day);
   return {day, today, items, nearestDay};
+};
+
+/** With the day before as `previous`, so one request readies both. */
+export const readDayAndPrevious = async (context, dayOrToday) => {
+  const board = await readDay(context, dayOrToday);
+  return board.day === FIRST_DAY
+    ? board
+    : {...board, previous: await readDay(context, shiftDay(board.day, -1))};
 };
 
 export const readTrending = (context, period) =>

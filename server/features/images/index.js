@@ -1,2 +1,2 @@
 export {imageRoutes, sendImage} from './routes.js';
-export {deleteImages, imageUrl, storeImage} from './service.js';
+export {deleteImages, findImage, imageUrl, storeImage} from './service.js';

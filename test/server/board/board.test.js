@@ -95,6 +95,16 @@ test('an empty day names the nearest day with public launches', async () => {
   );
 });
 
+test('the day before comes along when asked for, except before the first day', async () => {
+  await server.product({name: 'Earliest', launchDay: '2020-01-01'});
+  const {body} = await guest.get('/days/2020-01-02?previous=true');
+  assert.deepEqual(
+    body.previous,
+    (await guest.get('/days/2020-01-01?previous=true')).body,
+  );
+  assert.equal(body.previous.items[0].name, 'Earliest');
+});
+
 test('trending covers today and the 6, 29 or 364 days before it, by votes', async () => {
   for (const back of [0, 6, 7, 29, 30, 364, 365]) {
     await server.product({
