@@ -8,7 +8,7 @@ import {pageOfLaunches} from './launches.js';
  * Up to this many makers, looking up the launches of each is quickest. Past it,
  * walking back through all launches fills a page sooner.
  */
-export const FEW_MAKERS = 150;
+export const FEW_MAKERS = 300;
 
 const madeByFollowed = (memberId, followingCount) => {
   const followed = sql`select maker_id from follows where follower_id = ${memberId}`;
