@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import {insertProducts} from '../../server/features/products/index.js';
 
 /** Stores launches in one go, as an import does, and returns their ids. */
@@ -16,12 +15,3 @@ export const addLaunches = (context, launches) =>
       ...launch,
     })),
   );
-
-/** Every item of a paged route, whose `path` already has a query. */
-export const readAllPages = async (client, path, cursor = '') => {
-  const {status, body} = await client.get(`${path}&cursor=${cursor}`);
-  assert.equal(status, 200);
-  return body.nextCursor
-    ? [...body.items, ...(await readAllPages(client, path, body.nextCursor))]
-    : body.items;
-};

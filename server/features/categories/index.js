@@ -6,7 +6,7 @@ export {
   CATEGORY_ICONS,
   renameCategory,
 } from './edit.js';
-export {categorySchema, listCategories} from './list.js';
+export {categoryFields, listCategories} from './list.js';
 export {matchCategories} from './match.js';
 export {listCategoryProducts} from './products.js';
 export {routes} from './routes.js';

@@ -1,1 +1,1 @@
-export {};
+export {routes} from './routes.js';

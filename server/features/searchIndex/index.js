@@ -1,4 +1,9 @@
-export const indexProducts = async () => {};
-export const indexMembers = async () => {};
-export const unindexProducts = async () => {};
-export const unindexMembers = async () => {};
+export {hasWordStarting} from './keys.js';
+export {bestMatches, entriesMatching, keepWordStarts} from './read.js';
+export {MEMBERS, PRODUCTS} from './shelves.js';
+export {
+  indexMembers,
+  indexProducts,
+  unindexMembers,
+  unindexProducts,
+} from './write.js';
