@@ -18,14 +18,14 @@ const filesIn = async (folder, pattern) =>
     .filter(name => pattern.test(name))
     .map(name => join(folder, name));
 
-/** The icons whose names stand in quotes anywhere in `folders`. */
+/** The icons whose names stand in quotes, or in a CSV cell, within `folders`. */
 const findGlyphs = async folders => {
   const glyphs = JSON.parse(await readFile(GLYPH_MAP));
   const files = await Promise.all(
-    folders.map(folder => filesIn(folder, /\.js(on)?$/)),
+    folders.map(folder => filesIn(folder, /\.(csv|js)$/)),
   );
   const sources = await Promise.all(files.flat().map(file => readFile(file)));
-  const words = new Set(sources.join().match(/(?<=['"])[a-z\d-]+(?=['"])/g));
+  const words = new Set(sources.join().match(/(?<=['",])[a-z\d-]+(?=['",])/g));
   return Object.fromEntries(
     Object.entries(glyphs).filter(([name]) => words.has(name)),
   );
