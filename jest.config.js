@@ -31,5 +31,6 @@ const project = platform => ({
 
 export default {
   projects: ['ios', 'android'].map(project),
+  maxWorkers: '50%',
   testTimeout: 240_000,
 };
