@@ -4,7 +4,9 @@ import {readSettings} from '../server/platform/settings.js';
 import {readDemoSettings} from './demoSettings.js';
 import {devRoutes} from './devRoutes.js';
 import {openMemoryEngine} from './memoryDatabase.js';
+import {startLocalProvider} from './provider/index.js';
 import {createSettableClock} from './settableClock.js';
+import {addTestMembers, TEST_LOGINS} from './testLogins.js';
 
 /**
  * Starts the real server with the local provider, the test logins, the /dev
@@ -12,18 +14,29 @@ import {createSettableClock} from './settableClock.js';
  */
 export const startDemo = async env => {
   const {isInMemory, serverEnv} = readDemoSettings(env);
-  const settings = readSettings(serverEnv);
-  const context = await openContext({
-    kind: 'demo',
-    settings,
-    clock: createSettableClock(),
-    engine: isInMemory ? await openMemoryEngine() : undefined,
+  const url = readSettings(serverEnv).PUBLIC_URL;
+  const provider = await startLocalProvider({
+    publicUrl: url,
+    logins: TEST_LOGINS,
   });
-  const app = await startServer(context, {
-    extend: app => {
-      app.register(devRoutes, {context, prefix: '/dev'});
-      app.register(devRoutes, {context, prefix: '/api/dev'});
-    },
-  });
-  return {url: settings.PUBLIC_URL, context, close: () => app.close()};
+  try {
+    const context = await openContext({
+      kind: 'demo',
+      settings: readSettings({...serverEnv, ...provider.settings}),
+      clock: createSettableClock(),
+      engine: isInMemory ? await openMemoryEngine() : undefined,
+    });
+    const app = await startServer(context, {
+      extend: async app => {
+        app.addHook('onClose', provider.close);
+        app.register(devRoutes, {context, prefix: '/dev'});
+        app.register(devRoutes, {context, prefix: '/api/dev'});
+        await addTestMembers(context);
+      },
+    });
+    return {url, context, close: () => app.close()};
+  } catch (error) {
+    await provider.close();
+    throw error;
+  }
 };
