@@ -1,4 +1,10 @@
-export const recordUpvotes = async () => {};
-export const withdrawUpvotes = async () => {};
-export const recordFollow = async () => {};
-export const withdrawFollow = async () => {};
+export {start} from './outbox.js';
+export {
+  matchActivityToComments,
+  recordComment,
+  recordFollow,
+  recordUpvotes,
+  withdrawFollow,
+  withdrawUpvotes,
+} from './record.js';
+export {routes} from './routes.js';
