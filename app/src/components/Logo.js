@@ -1,0 +1,14 @@
+import Picture from './common/Picture';
+
+/** A product's tile. */
+const Logo = ({product, size = 52, style}) => (
+  <Picture
+    uri={product.logoUrl}
+    name={product.name}
+    size={size}
+    radius={Math.round(size / 4.4)}
+    style={style}
+  />
+);
+
+export default Logo;

@@ -1,0 +1,55 @@
+import {Platform, StyleSheet, Text as NativeText} from 'react-native';
+import {TEXT_SCALE} from '../../constants/textScale';
+import {FONTS, MAX_TEXT_SCALE, TYPE} from '../../constants/theme';
+import {useColors} from '../../hooks/useTheme';
+
+// A browser knows nothing of `maxFontSizeMultiplier`.
+const capped = ({fontSize, lineHeight}, maxScale) => ({
+  fontSize: (fontSize * maxScale) / TEXT_SCALE,
+  lineHeight: (lineHeight * maxScale) / TEXT_SCALE,
+});
+
+/**
+ * Text in a `variant` of TYPE, a `color` of the palette and a `weight` of FONTS.
+ * `heading` is its level as a heading; `maxScale` is for text in a fixed shape.
+ */
+const Text = ({
+  variant = 'body',
+  color = 'ink',
+  weight,
+  tabular,
+  center,
+  heading,
+  maxScale = MAX_TEXT_SCALE,
+  style,
+  ...props
+}) => {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      {...(heading && {role: 'heading', 'aria-level': heading})}
+      style={[
+        variants[variant],
+        TEXT_SCALE > maxScale && capped(TYPE[variant], maxScale),
+        {color: colors[color]},
+        weight && {fontFamily: FONTS[weight]},
+        tabular && styles.tabular,
+        center ? styles.center : styles.start,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
+
+const variants = StyleSheet.create(TYPE);
+
+const styles = StyleSheet.create({
+  tabular: {fontVariant: ['tabular-nums']},
+  center: {textAlign: 'center'},
+  // Right-to-left names stay beside their logos, as they do on a phone.
+  start: Platform.select({web: {textAlign: 'left'}, default: {}}),
+});
+
+export default Text;

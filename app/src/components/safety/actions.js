@@ -1,0 +1,2 @@
+/** Opens the "…" menu of a product. */
+export const openProductMenu = () => {};

@@ -1,0 +1,2 @@
+/** The number on the Me tab's badge. */
+export const useUnreadCount = () => 0;

@@ -1,0 +1,5 @@
+import {api} from './api';
+
+export const healthService = {
+  check: () => api.get('/health'),
+};

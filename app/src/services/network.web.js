@@ -1,0 +1,10 @@
+/** Reports whether the browser has a network, now and at each change. */
+export const watchNetwork = listener => {
+  const watching = new AbortController();
+  const report = () => listener(navigator.onLine);
+  for (const event of ['online', 'offline']) {
+    window.addEventListener(event, report, {signal: watching.signal});
+  }
+  report();
+  return () => watching.abort();
+};

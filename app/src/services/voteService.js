@@ -1,0 +1,9 @@
+import {api, path} from './api';
+
+export const voteService = {
+  set: (productId, voted) =>
+    api.request({
+      method: voted ? 'put' : 'delete',
+      url: path`/votes/${productId}`,
+    }),
+};
