@@ -3,11 +3,7 @@ import {revokeDueGrants} from './grants.js';
 
 export {ATTEMPT_MINUTES, startSignIn} from './attempts.js';
 export {removeIdentitiesOf, saveIdentity} from './identities.js';
-export {
-  listProviders,
-  providerOrigins,
-  readProviders as prepare,
-} from './providers/index.js';
+export {listProviders, readProviders as prepare} from './providers/index.js';
 export {routes} from './routes.js';
 export {finishSignIn} from './signIn.js';
 

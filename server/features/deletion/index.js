@@ -1,1 +1,2 @@
-export {};
+export {routes} from './routes.js';
+export {deleteAccount} from './service.js';

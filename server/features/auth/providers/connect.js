@@ -83,6 +83,5 @@ export const connect = (setup, dialect, callbackUrl) => {
   const revoke = grant =>
     openid.tokenRevocation(config, grant, {token_type_hint: 'refresh_token'});
 
-  const {origin} = new URL(setup.AUTHORIZE_URL);
-  return {origin, authorizeUrl, identify, revoke};
+  return {authorizeUrl, identify, revoke};
 };

@@ -70,11 +70,6 @@ export const readProviders = ({settings}) => {
 
 export const listProviders = context => [...readProviders(context).keys()];
 
-/** Where a sign-in sends the browser, for a page's content security policy. */
-export const providerOrigins = context => [
-  ...new Set([...readProviders(context).values()].map(({origin}) => origin)),
-];
-
 export const findProvider = (context, id) => {
   const provider = readProviders(context).get(id);
   if (!provider) {
