@@ -1,0 +1,3 @@
+<resources>
+    <color name="chrome">#0A111D</color>
+</resources>
