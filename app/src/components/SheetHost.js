@@ -1,18 +1,15 @@
 import {KeyboardAvoidingView, useWindowDimensions, View} from 'react-native';
-import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH, RADIUS, SPACE} from '../constants/theme';
 import {HAS_NATIVE_DRIVER, useMotion} from '../hooks/useMotion';
 import {themedStyles, useColors} from '../hooks/useTheme';
 import {closeSheet, SIGN_IN_SHEET, useSheet} from '../state/sheet';
 import IconButton from './common/IconButton';
+import Modal from './common/Modal';
 import SignInSheet from './SignIn/SignInSheet';
 import ToastHost from './ToastHost';
 
 const GRIP_HEIGHT = 32;
-
-// The body keeps its own touches, to scroll; the grip above it drags the sheet.
-const keepTouch = () => true;
 
 const forgetContent = () =>
   useSheet.setState(({isOpen}) => (isOpen ? {} : {content: null, props: {}}));
@@ -43,6 +40,7 @@ const SheetHost = () => {
       statusBarTranslucent
       navigationBarTranslucent
       swipeDirection="down"
+      propagateSwipe
       onSwipeComplete={closeSheet}
       onBackdropPress={closeSheet}
       onBackButtonPress={closeSheet}
@@ -64,7 +62,7 @@ const SheetHost = () => {
             onPress={closeSheet}
             style={styles.close}
           />
-          <View onStartShouldSetResponder={keepTouch} style={styles.body}>
+          <View style={styles.body}>
             {Content && <Content key={openings} {...props} />}
           </View>
         </View>

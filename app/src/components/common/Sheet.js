@@ -2,24 +2,26 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {SPACE} from '../../constants/theme';
 import Text from './Text';
 
+// The body keeps its own touches, to scroll; the grip above it drags the sheet.
+const keepTouch = () => true;
+
 /** The body of a sheet: a `picture`, a title and a `message` above its children. */
 const Sheet = ({picture, title, message, children}) => (
-  <ScrollView
-    bounces={false}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.content}>
-    <View style={styles.heading}>
-      {picture && <View style={styles.picture}>{picture}</View>}
-      <Text center heading={2} variant="subtitle" maxScale={1.5}>
-        {title}
-      </Text>
-      {message ? (
-        <Text center color="inkMuted">
-          {message}
+  <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+    <View onStartShouldSetResponder={keepTouch} style={styles.content}>
+      <View style={styles.heading}>
+        {picture && <View style={styles.picture}>{picture}</View>}
+        <Text center heading={2} variant="subtitle" maxScale={1.5}>
+          {title}
         </Text>
-      ) : null}
+        {message ? (
+          <Text center color="inkMuted">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
     </View>
-    {children}
   </ScrollView>
 );
 
