@@ -4,7 +4,7 @@ import {blockBetween, memberColumns, selectMembers} from '../members/index.js';
 import {isPublic} from '../products/index.js';
 
 const CANDIDATES = 200;
-const SUGGESTIONS = 10;
+const SUGGESTIONS = 5;
 
 // An archive's votes have no time of their own, so they count on the launch day.
 const rankMakers = context => {

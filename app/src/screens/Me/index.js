@@ -1,45 +1,35 @@
-import {ScrollView} from 'react-native';
-import Card from '../../components/common/Card';
-import EmptyState from '../../components/common/EmptyState';
-import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
-import TabHeader from '../../components/common/TabHeader';
-import SignInButtons from '../../components/SignIn/SignInButtons';
-import {useMe} from '../../hooks/useMe';
-import {useOpen} from '../../hooks/useOpen';
 import {useMemberId} from '../../state/session';
+import Activity from './components/Activity';
+import Feed from './components/Feed';
+import MeHeader from './components/MeHeader';
+import MyLaunches from './components/MyLaunches';
+import Welcome from './components/Welcome';
+
+const LISTS = new Map([
+  ['launches', MyLaunches],
+  ['following', Feed],
+  ['activity', Activity],
+]);
 
 /** The member's own page, or for a guest the way to sign in. */
-const MeScreen = () => {
-  const open = useOpen();
+const MeScreen = ({route, navigation}) => {
   const memberId = useMemberId();
-  const {data: me} = useMe();
+  const tab = LISTS.has(route.params?.tab) ? route.params.tab : 'launches';
+  const ChosenList = LISTS.get(tab);
   return (
-    <Screen>
-      <TabHeader
-        title={me?.displayName ?? 'Me'}
-        actions={
-          memberId && (
-            <IconButton
-              variant="raised"
-              icon="cog-outline"
-              label="Settings"
-              onPress={() => open.screen('Settings')}
-            />
-          )
-        }
-      />
-      {!memberId && (
-        <ScrollView>
-          <EmptyState
-            icon="weather-sunset-up"
-            title="Sign in to Sunup"
-            message="Upvote, comment and follow makers."
+    <Screen key={memberId}>
+      {memberId ? (
+        <>
+          <MeHeader
+            memberId={memberId}
+            tab={tab}
+            onChangeTab={value => navigation.setParams({tab: value})}
           />
-          <Card>
-            <SignInButtons />
-          </Card>
-        </ScrollView>
+          <ChosenList />
+        </>
+      ) : (
+        <Welcome />
       )}
     </Screen>
   );

@@ -1,5 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {create} from 'zustand';
+import SegmentedControl from '../../../components/common/SegmentedControl';
+import {SPACE} from '../../../constants/theme';
+import {useIsByFollowed} from '../../../hooks/useFollow';
+import {signedOut, useMemberId} from '../../../state/session';
+
+const OPTIONS = [
+  {value: 'all', title: 'All'},
+  {value: 'following', title: 'Following'},
+];
+
+// The choice holds from day to day, but a new start or member sees every launch.
+const useChoice = create(() => 'all');
+const choose = value => useChoice.setState(value);
+signedOut.listen(() => choose('all'));
+
 /**
  * The All / Following filter over rows of `{product, rank}`: the `rows` to show,
  * the `control` above them, and the `empty` state for when it leaves none.
  */
-export const useFollowingFilter = rows => ({rows, control: null, empty: null});
+export const useFollowingFilter = allRows => {
+  const navigation = useNavigation();
+  const isMember = Boolean(useMemberId());
+  const choice = useChoice();
+  const isByFollowed = useIsByFollowed();
+  const rows = useMemo(
+    () =>
+      choice === 'all'
+        ? allRows
+        : allRows.filter(row => isByFollowed(row.product)),
+    [choice, allRows, isByFollowed],
+  );
+
+  return {
+    rows,
+    control: isMember && (
+      <SegmentedControl
+        onCanvas
+        label="Launches to show"
+        options={OPTIONS}
+        value={choice}
+        onChange={choose}
+        style={styles.control}
+      />
+    ),
+    empty: {
+      icon: 'account-check-outline',
+      title: 'Nobody you follow launched on this day.',
+      message: 'Your feed has all their launches, or makers to start with.',
+      action: {
+        title: 'Open your feed',
+        onPress: () =>
+          navigation.navigate('MeTab', {
+            screen: 'Me',
+            params: {tab: 'following'},
+            pop: true,
+          }),
+      },
+    },
+  };
+};
+
+const styles = StyleSheet.create({
+  control: {marginHorizontal: SPACE.md, marginBottom: SPACE.md},
+});

@@ -1,0 +1,4 @@
+/** The notifications that the member received. */
+const Activity = () => null;
+
+export default Activity;
