@@ -38,6 +38,12 @@ export const SCREENS = {
     path: 'me/edit',
     component: lazyPart(() => import('../screens/EditProfile')),
   },
+  Upvoted: {
+    tab: 'MeTab',
+    isForMembers: true,
+    path: 'me/upvoted',
+    component: lazyPart(() => import('../screens/Upvoted')),
+  },
   Settings: {
     tab: 'MeTab',
     isForMembers: true,
