@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import xor from 'lodash/xor.js';
 import {setSuspended} from '../../../server/features/members/index.js';
+import {TODAY} from '../../support/server.js';
 import {useSignInServer} from '../../support/signIn.js';
 import {comment} from './steps.js';
 
@@ -61,7 +62,7 @@ const TABLE = {
   'GET /me/launches': [OWN],
   'GET /me/upvotes': [OWN],
   'GET /me/feed': [OWN],
-  'POST /me/feed/seen': [signedIn(204)],
+  'POST /me/feed/seen': [signedIn(204), {readAt: `${TODAY}T12:00:00Z`}],
   'GET /me/suggestions': [OWN],
   'GET /activity': [OWN],
   'GET /activity/groups': [OWN],

@@ -130,7 +130,7 @@ const leaveTraces = async zora => {
     makerIds: [zora.id],
   });
   await zora.patch('/me', {bio: 'Zorabelle', websiteUrl: 'zorabelle.example'});
-  await zora.post('/me/feed/seen');
+  await zora.post('/me/feed/seen', {readAt: context.clock.now()});
   await collectCode(zora, '/me/providers/apple', {login_hint: 'zorabelle2'});
   await zora.post('/devices', {token: 'zorabelle-phone', platform: 'ios'});
   await noor.post('/devices', {token: 'noor-phone', platform: 'ios'});

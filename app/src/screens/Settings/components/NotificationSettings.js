@@ -1,0 +1,4 @@
+/** The three notification switches. */
+const NotificationSettings = () => null;
+
+export default NotificationSettings;

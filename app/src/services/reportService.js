@@ -1,0 +1,5 @@
+import {api} from './api';
+
+export const reportService = {
+  send: report => api.post('/reports', report),
+};
