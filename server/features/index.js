@@ -4,7 +4,6 @@ import * as categories from './categories/index.js';
 import * as comments from './comments/index.js';
 import * as deletion from './deletion/index.js';
 import * as launches from './launches/index.js';
-import * as maintenance from './maintenance/index.js';
 import * as makers from './makers/index.js';
 import * as members from './members/index.js';
 import * as notifications from './notifications/index.js';
@@ -39,5 +38,4 @@ export const FEATURES = [
   reports,
   launches,
   deletion,
-  maintenance,
 ];

@@ -14,7 +14,10 @@ const isText = value => typeof value === 'string';
 const KEY_KINDS = {
   id: value => isText(value) && /^[\w-]+$/.test(value),
   day: value => isText(value) && isDay(value),
-  time: value => isText(value) && new Date(value).toJSON() === value,
+  time: value =>
+    isText(value) &&
+    isDay(value.slice(0, 10)) &&
+    new Date(value).toJSON() === value,
   count: value => Number.isInteger(value) && Math.abs(value) < 2 ** 31,
 };
 

@@ -28,6 +28,12 @@ export const migrate = async (kysely, last = MIGRATIONS.at(-1)) => {
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw madeByNewerSunup('database');
   }
+  if (error?.status === 503) {
+    const {message, code} = error.cause;
+    throw invalid(
+      `The database at DATABASE_URL can't be opened: ${message || code}.`,
+    );
+  }
   if (error) {
     throw error;
   }
