@@ -1,9 +1,8 @@
 import {after, beforeEach} from 'node:test';
-import {sql} from 'kysely';
 import {openMemoryEngine} from '../../dev/memoryDatabase.js';
 import {createSettableClock} from '../../dev/settableClock.js';
 import {startServer} from '../../server/app.js';
-import {openContext, prepareFeatures} from '../../server/context.js';
+import {openContext} from '../../server/context.js';
 import {createMember} from '../../server/features/members/index.js';
 import {createProduct} from '../../server/features/products/index.js';
 import {openSession} from '../../server/features/sessions/index.js';
@@ -11,19 +10,12 @@ import {castVotes} from '../../server/features/votes/index.js';
 import {newId} from '../../server/platform/ids.js';
 import {readSettings} from '../../server/platform/settings.js';
 import {apiClient} from './apiClient.js';
+import {emptyDatabase} from './emptyDatabase.js';
 import {freePort} from './freePort.js';
 import {createPostgresDatabase, TEST_DATABASE_URL} from './postgres.js';
 
 /** Each test starts at noon on this day. */
 export const TODAY = '2026-03-10';
-
-const emptyTables = async ({db}) => {
-  const tables = await db.rows(sql`
-    select tablename from pg_tables
-    where schemaname = 'public' and tablename !~ '^(kysely_|installation)'`);
-  const names = tables.map(table => sql.table(table.tablename));
-  await db.rows(sql`truncate ${sql.join(names)}`);
-};
 
 const fixtures = (context, url) => {
   /** A signed-in Member, with its `token` and `get`, `put` and the rest. */
@@ -66,8 +58,9 @@ const fixtures = (context, url) => {
  * `env` adds settings; `extend` and `log` go to the server.
  */
 export const startTestServer = async ({env, extend, log} = {}) => {
+  const bringsDatabase = env?.DATABASE_URL || env?.DATA_DIR;
   const postgres =
-    TEST_DATABASE_URL && !env?.DATABASE_URL
+    TEST_DATABASE_URL && !bringsDatabase
       ? await createPostgresDatabase()
       : null;
   const settings = readSettings({
@@ -80,9 +73,7 @@ export const startTestServer = async ({env, extend, log} = {}) => {
   const clock = createSettableClock();
   clock.set(`${TODAY}T12:00:00Z`);
   const engine =
-    settings.DATABASE_URL || env?.DATA_DIR
-      ? undefined
-      : await openMemoryEngine();
+    postgres || bringsDatabase ? undefined : await openMemoryEngine();
   const context = await openContext({settings, clock, engine, log});
   const app = await startServer(context, {extend});
   // Jobs run when a test says so, with `runJobs`.
@@ -110,9 +101,7 @@ export const useTestServer = async options => {
   const {context} = server;
   beforeEach(async () => {
     server.clock.set(`${TODAY}T12:00:00Z`);
-    await emptyTables(context);
-    await prepareFeatures(context);
-    context.cache.clear();
+    await emptyDatabase(context);
   });
   after(server.close);
   return server;

@@ -4,11 +4,12 @@ import {io} from 'socket.io-client';
  * Connects to `url`, joins `rooms`, and closes when the test `t` ends.
  * `heard(name)` lists what that event has carried so far.
  */
-export const watch = async (t, url, {token, rooms = []} = {}) => {
+export const watch = async (t, url, {token, rooms = [], ...options} = {}) => {
   const socket = io(url, {
     transports: ['websocket'],
     auth: {token},
     forceNew: true,
+    ...options,
   });
   t.after(() => socket.close());
   const events = [];
