@@ -51,11 +51,24 @@ export const bestMatches = (
     order by position limit (select ${limit}::integer)`;
 };
 
-/** Those of `starts` that some indexed word starts with. */
+const beginningsOf = word =>
+  Array.from({length: word.length}, (_, at) => word.slice(0, at + 1));
+
+/**
+ * Those of `starts` that some indexed word starts with. The two sorted lists
+ * leapfrog: each word that is looked up rules out all the starts before it.
+ */
 export const keepWordStarts = async ({db}, starts) => {
-  const kept = await db.rows(sql`
-    select start from unnest((select ${starts}::text[])) start
-    where starts_with(
-      (select word from search_words where word >= start order by word limit 1), start)`);
-  return kept.map(row => row.start);
+  const sorted = sql`(${starts.toSorted()}::text[] collate "C")`;
+  const {words} = await db.row(sql`
+    with recursive hop (word) as (
+      select '' collate "C"
+      union all
+      select (
+        select word from search_words
+        where word >= ${sorted}[width_bucket(hop.word, ${sorted}) + 1] order by word limit 1)
+      from hop where hop.word is not null)
+    select string_agg(word, ' ') as words from hop`);
+  const known = new Set(words.split(' ').flatMap(beginningsOf));
+  return starts.filter(start => known.has(start));
 };
