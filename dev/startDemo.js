@@ -5,15 +5,29 @@ import {readDemoSettings} from './demoSettings.js';
 import {devRoutes} from './devRoutes.js';
 import {openMemoryEngine} from './memoryDatabase.js';
 import {startLocalProvider} from './provider/index.js';
+import {artRoutes, keepSample} from './sample/index.js';
 import {createSettableClock} from './settableClock.js';
 import {addTestMembers, TEST_LOGINS} from './testLogins.js';
 
+const fillDatabase = async (context, sample, report) => {
+  try {
+    await addTestMembers(context);
+    if (sample !== 'none') {
+      await keepSample(context, sample, report);
+    }
+  } catch (error) {
+    await context.db.close();
+    throw error;
+  }
+};
+
 /**
  * Starts the real server with the local provider, the test logins, the /dev
- * routes and the sample that `env` asks for. Returns `{url, context, close}`.
+ * routes and the sample that `env` asks for. `report` hears each step of making
+ * that sample. Returns `{url, context, close}`.
  */
-export const startDemo = async env => {
-  const {isInMemory, serverEnv} = readDemoSettings(env);
+export const startDemo = async (env, report) => {
+  const {sample, isInMemory, serverEnv} = readDemoSettings(env);
   const url = readSettings(serverEnv).PUBLIC_URL;
   const provider = await startLocalProvider({
     publicUrl: url,
@@ -26,12 +40,13 @@ export const startDemo = async env => {
       clock: createSettableClock(),
       engine: isInMemory ? await openMemoryEngine() : undefined,
     });
+    await fillDatabase(context, sample, report);
     const app = await startServer(context, {
-      extend: async app => {
+      extend: app => {
         app.addHook('onClose', provider.close);
         app.register(devRoutes, {context, prefix: '/dev'});
         app.register(devRoutes, {context, prefix: '/api/dev'});
-        await addTestMembers(context);
+        app.register(artRoutes);
       },
     });
     return {url, context, close: () => app.close()};
