@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
+import {useIsBlocked} from '../hooks/useBlocks';
 import {useFollow} from '../hooks/useFollow';
-import {useHasRelation} from '../state/relations';
 import {useMemberId} from '../state/session';
 import Button from './common/Button';
 
@@ -22,7 +22,7 @@ const LOOKS = {
 const FollowButton = ({member, place = 'row', fallback = null}) => {
   const {isFollowing, toggle} = useFollow(member);
   const isSelf = member.id === useMemberId();
-  const isBlocked = useHasRelation('blockedIds', member.id);
+  const isBlocked = useIsBlocked(member.id);
   if (isSelf || isBlocked) {
     return fallback;
   }

@@ -1,10 +1,74 @@
 import HeaderBar from '../../components/common/HeaderBar';
+import IconButton from '../../components/common/IconButton';
+import PageSkeleton from '../../components/common/PageSkeleton';
+import QueryState from '../../components/common/QueryState';
 import Screen from '../../components/common/Screen';
+import {openProfileMenu} from '../../components/safety/actions';
+import ShareButton from '../../components/ShareButton';
+import {useIsBlocked} from '../../hooks/useBlocks';
+import {
+  useFiguresInStep,
+  useProfile,
+  useProfileList,
+} from '../../hooks/useProfile';
+import {useMemberId} from '../../state/session';
+import Launches from './components/Launches';
+import ProfileHeader from './components/ProfileHeader';
 
-const ProfileScreen = () => (
-  <Screen>
-    <HeaderBar title="Profile" />
-  </Screen>
-);
+/** A member's public page, with their launches. */
+const ProfileScreen = ({route}) => {
+  const {idOrHandle} = route.params;
+  const query = useProfile(idOrHandle);
+  const launches = useProfileList(idOrHandle, 'products');
+  useFiguresInStep(idOrHandle, launches);
+  const profile = query.data;
+  const isSelf = profile?.id === useMemberId();
+  const isBlocked = useIsBlocked(profile?.id);
+
+  return (
+    <Screen>
+      <HeaderBar
+        title={profile?.displayName ?? 'Profile'}
+        titleOnScroll={Boolean(profile) || query.isLoading}
+        actions={
+          profile &&
+          !isBlocked && (
+            <>
+              <ShareButton
+                path={`/makers/${profile.handle}`}
+                title={profile.displayName}
+              />
+              {!isSelf && (
+                <IconButton
+                  variant="chrome"
+                  icon="dots-horizontal"
+                  label="More"
+                  onPress={() => openProfileMenu(profile)}
+                />
+              )}
+            </>
+          )
+        }
+      />
+      {profile ? (
+        <Launches
+          query={launches}
+          profile={profile}
+          isSelf={isSelf}
+          top={
+            <ProfileHeader
+              profile={profile}
+              isSelf={isSelf}
+              isBlocked={isBlocked}
+            />
+          }
+          onRefresh={query.refetch}
+        />
+      ) : (
+        <QueryState query={query} skeleton={<PageSkeleton round />} />
+      )}
+    </Screen>
+  );
+};
 
 export default ProfileScreen;
