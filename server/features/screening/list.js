@@ -2,11 +2,11 @@ import {sql} from 'kysely';
 import {notFound, repeated} from '../../platform/errors.js';
 import {readFields} from '../../platform/fields.js';
 import {inTransaction} from '../../platform/transaction.js';
-import {hostOf, wordsOf} from './terms.js';
+import {hostOf, plainWords} from './terms.js';
 
 const parseTerm = text => {
   const host = !text.includes(' ') && hostOf(text.replace(/^\*?\./, ''));
-  const term = host || wordsOf(text);
+  const term = host || plainWords(text);
   return term ? {term, kind: host ? 'domain' : 'word'} : null;
 };
 

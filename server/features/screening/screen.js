@@ -1,9 +1,9 @@
 import {refuseProblems} from '../../platform/fields.js';
 import {listBannedTerms} from './list.js';
-import {hostsIn, wordsOf} from './terms.js';
+import {hostsIn, plainWords} from './terms.js';
 
 const findIn = (text, banned) => {
-  const words = ` ${wordsOf(text)} `;
+  const words = ` ${plainWords(text)} `;
   const hosts = hostsIn(text);
   return banned.find(({term, kind}) =>
     kind === 'domain'

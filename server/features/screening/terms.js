@@ -1,7 +1,7 @@
+import {unescape} from 'node:querystring';
 import {parseLink} from '../../../domain/links.js';
+import {foldText} from '../../../domain/searchText.js';
 
-const ACCENTS_AND_INVISIBLES =
-  /[\p{Script=Inherited}\p{Default_Ignorable_Code_Point}]/gu;
 const BETWEEN_WORDS = /[^\p{L}\p{M}\p{N}\p{Extended_Pictographic}]+/gu;
 // Written without spaces, so each character has to count as a word.
 const STANDS_ALONE =
@@ -10,11 +10,8 @@ const HOST_CHARACTERS = /[\p{L}\p{M}\p{N}\p{Cf}.。．-]+/gu;
 const LONGEST_HOST = 253;
 
 /** The words of `text`, one space apart, with no case, accents or punctuation. */
-export const wordsOf = text =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS_AND_INVISIBLES, '')
+export const plainWords = text =>
+  foldText(text)
     .replace(STANDS_ALONE, ' $& ')
     .replace(BETWEEN_WORDS, ' ')
     .trim();
@@ -27,7 +24,7 @@ export const hostOf = text => {
 
 /** Every host that `text` mentions, as a link or in passing. */
 export const hostsIn = text =>
-  (text.match(HOST_CHARACTERS) ?? [])
+  (unescape(text).match(HOST_CHARACTERS) ?? [])
     .flatMap(run => run.split(/\.{2,}/))
     .map(run => run.slice(-LONGEST_HOST).replace(/^[.-]+|[.-]+$/g, ''))
     .filter(run => /[.。．]/.test(run))
