@@ -18,16 +18,6 @@ export const launch = async server => {
   return {maker, product: await server.product({makerIds: [maker.id]})};
 };
 
-/** Posts a comment that must be accepted, and returns it. */
-export const say = async (member, product, body, more) => {
-  const reply = await member.post(`/products/${product.id}/comments`, {
-    body,
-    ...more,
-  });
-  assert.equal(reply.status, 201, reply.body.message);
-  return reply.body;
-};
-
 /** Collects and acknowledges a device's pushes, as the app does. */
 export const takePushes = async member => {
   const {items} = (await member.get('/pushes')).body;
@@ -45,12 +35,3 @@ export const suspend = (server, member, suspended = true) =>
     await setSuspended(context, member.id, suspended);
     await recountCommentsOf(context, member.id);
   });
-
-/** Every item of a paged list, fetched `limit` at a time. */
-export const pageThrough = async (client, path, limit, cursor = '') => {
-  const {body} = await client.get(`${path}?limit=${limit}&cursor=${cursor}`);
-  const rest = body.nextCursor
-    ? await pageThrough(client, path, limit, body.nextCursor)
-    : [];
-  return [...body.items, ...rest];
-};

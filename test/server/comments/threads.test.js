@@ -5,7 +5,9 @@ import {
   setCommentHidden,
 } from '../../../server/features/comments/index.js';
 import {setProductHidden} from '../../../server/features/products/index.js';
-import {launch, pageThrough, say, suspend} from '../../support/launchDay.js';
+import {launch, suspend} from '../../support/launchDay.js';
+import {readAllPages} from '../../support/paging.js';
+import {say} from '../../support/say.js';
 import {useTestServer} from '../../support/server.js';
 
 const server = await useTestServer();
@@ -46,7 +48,7 @@ test('threads come newest first and replies oldest first, each once across pages
     await say(ada, product, number, {parentId});
   }
 
-  const threads = await pageThrough(
+  const threads = await readAllPages(
     guest,
     `/products/${product.id}/comments`,
     7,
@@ -55,7 +57,9 @@ test('threads come newest first and replies oldest first, each once across pages
   assert.deepEqual(threads.map(outline), numbers.toReversed());
   assert.equal(busy.replies.length, 10);
   const path = `/comments/${parentId}/replies`;
-  const rest = await pageThrough(guest, path, 4, busy.repliesCursor);
+  assert.deepEqual((await readAllPages(guest, path, 4)).map(outline), numbers);
+  const rest = (await guest.get(`${path}?cursor=${busy.repliesCursor}`)).body
+    .items;
   assert.deepEqual([...busy.replies, ...rest].map(outline), numbers);
 
   const opened = await guest.get(`/comments/${rest.at(-1).id}/thread`);

@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {
-  activityOf,
-  at,
-  launch,
-  say,
-  takePushes,
-} from '../../support/launchDay.js';
+import {activityOf, at, launch, takePushes} from '../../support/launchDay.js';
+import {say} from '../../support/say.js';
 import {useTestServer} from '../../support/server.js';
 
 const server = await useTestServer();

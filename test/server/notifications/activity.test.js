@@ -6,11 +6,11 @@ import {setProductHidden} from '../../../server/features/products/index.js';
 import {
   activityOf,
   launch,
-  pageThrough,
-  say,
   suspend,
   takePushes,
 } from '../../support/launchDay.js';
+import {readAllPages} from '../../support/paging.js';
+import {say} from '../../support/say.js';
 import {useTestServer} from '../../support/server.js';
 
 const server = await useTestServer();
@@ -47,7 +47,7 @@ test('each event is one entry, newest first, with what a list shows of it', asyn
     ],
   );
   assert.equal(items[1].excerpt, `Well done ${'!'.repeat(130)}…`);
-  assert.deepEqual(await pageThrough(maker, '/activity', 1), items);
+  assert.deepEqual(await readAllPages(maker, '/activity', 1), items);
 });
 
 test('every maker hears of an event, but never of their own', async () => {
@@ -146,7 +146,7 @@ test("a group holds all of a product's upvotes of one day, however the list is p
   await ada.delete(`/votes/${other.id}`);
 
   for (const limit of [1, 2, 20]) {
-    const groups = await pageThrough(maker, '/activity/groups', limit);
+    const groups = await readAllPages(maker, '/activity/groups', limit);
     assert.deepEqual(
       groups.map(group => [
         group.type,

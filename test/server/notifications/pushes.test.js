@@ -7,11 +7,11 @@ import {
   activityOf,
   at,
   launch,
-  pageThrough,
-  say,
   takePushes,
   withDevice,
 } from '../../support/launchDay.js';
+import {readAllPages} from '../../support/paging.js';
+import {say} from '../../support/say.js';
 import {useTestServer} from '../../support/server.js';
 
 const server = await useTestServer();
@@ -34,7 +34,7 @@ test('each kind of push wakes its recipient, says what happened and links to it'
   await ada.put(`/follows/${maker.id}`);
 
   assert.deepEqual(woken, [maker.id, maker.id, maker.id]);
-  const pushes = await pageThrough(maker, '/pushes', 2);
+  const pushes = await readAllPages(maker, '/pushes', 2);
   assert.deepEqual(
     pushes.map(({id, ...push}) => push),
     [
