@@ -7,7 +7,7 @@ import {planLaunch, storeLaunches} from './launches.js';
 import {storeMembers} from './people.js';
 import {idFor, randomFor} from './random.js';
 import {planReactions, storeReactions} from './reactions.js';
-import {REMARKS} from './words/talk.js';
+import {SMALL_TALK} from './words/talk.js';
 import {memberIdOf, OPENING} from './world.js';
 
 /** The ids of the large sample's worst cases, for the benchmark. */
@@ -57,7 +57,7 @@ const planRemarks = (world, launch, {count, from, until, parentId}) => {
     productId: launch.id,
     parentId,
     authorId: memberIdOf(random.below(world.membersBy(from))),
-    body: fillIn(random.pick(REMARKS)[0], {...launch, maker: 'Vera'}),
+    body: fillIn(random.pick(SMALL_TALK)[0], {...launch, maker: 'Vera'}),
     createdAt: random.time(from, until),
   }));
 };

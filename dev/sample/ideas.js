@@ -1,17 +1,13 @@
-import {readFileSync} from 'node:fs';
-import {parse} from 'csv-parse/sync';
 import {MAX_CATEGORIES} from '../../domain/fields.js';
 import {LOGO_COLORS, LOGO_STYLES} from './art.js';
 import {randomFor} from './random.js';
 import {FIELDS} from './words/fields.js';
 import {NAME_ENDINGS} from './words/names.js';
+import {readTable} from './words/readTable.js';
 import {AUDIENCE_TAGLINES} from './words/talk.js';
 
 const readIdeas = field =>
-  parse(readFileSync(new URL(`words/${field.name}.csv`, import.meta.url)), {
-    columns: true,
-    delimiter: '|',
-  }).map(row => ({
+  readTable(field.name).map(row => ({
     ...row,
     field,
     categories: row.categories.split(' '),
@@ -60,11 +56,14 @@ export const inventProduct = (serial, {isRecent}) => {
   const round = Math.floor(serial / DECK.length);
   const {field, subject, question, answer} = idea;
   const {name, icon} = inventName(idea, round, random);
+  // Every word costs time to index, so few in the archive tell their story.
+  const story =
+    isRecent || random.chance(0.2) ? `${random.pick(field.stories)} ` : '';
   const common = random.some(field.commonCategories, random.below(2));
   return {
     name,
     tagline: inventTagline(idea, round, isRecent, random),
-    description: `${idea.description}\n\n${random.pick(field.stories)} ${random.pick(field.prices)}`,
+    description: `${idea.description}\n\n${story}${random.pick(field.prices)}`,
     categoryIds: [...new Set([...idea.categories, ...common])].slice(
       0,
       MAX_CATEGORIES,

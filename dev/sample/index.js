@@ -59,6 +59,10 @@ const fill = (context, sizeName, report) =>
     await (state ? topUp(context, state) : seed(context, sizeName, report));
   });
 
+// The embedded database has a job for this, which would stall the first visit.
+const tidyUp = ({db, jobs, settings}) =>
+  settings.DATABASE_URL ? db.rows(sql`vacuum analyze`) : jobs.runDue();
+
 /**
  * Makes the `usual` or `large` sample where there is none, brings it up to
  * today, and has the context's jobs add each new day. `report` hears each step.
@@ -71,7 +75,7 @@ export const keepSample = async (context, sizeName, report = () => {}) => {
   }
   await fill(context, sizeName, report);
   if (!state) {
-    await context.db.rows(sql`vacuum analyze`);
+    await tidyUp(context);
   }
   context.jobs.every(CHECK_SECONDS, 'top up the sample', async () => {
     if ((await readState(context)).filledThrough < context.clock.today()) {

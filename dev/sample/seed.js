@@ -4,6 +4,7 @@ import {shiftDay, startOfDay} from '../../domain/days.js';
 import {indexMembers} from '../../server/features/searchIndex/index.js';
 import {MAKER} from '../testLogins.js';
 import {markActivityRead, storeActivity} from './activity.js';
+import {bulkLoad} from './bulkLoad.js';
 import {addExtremes} from './extremes.js';
 import {planFollows, storeFollows} from './follows.js';
 import {DAYS_AHEAD, planBoards, storeLaunches} from './launches.js';
@@ -13,6 +14,13 @@ import {stageAnsweredQuestion, stageReports} from './scenes.js';
 
 const LAUNCHES_PER_BATCH = 3000;
 const HOURS_UNREAD = 2;
+const BULKY_TABLES = [
+  'votes',
+  'follows',
+  'comments',
+  'activity',
+  'product_makers',
+];
 
 function* inBatches(boards) {
   let batch = [];
@@ -26,10 +34,7 @@ function* inBatches(boards) {
   yield batch;
 }
 
-/** Fills a database that holds only the test members. `report` hears of each step. */
-export const seedSample = async (context, world, report) => {
-  const {db, clock} = context;
-  const now = clock.now();
+const addHistory = async (context, world, now, report) => {
   const noticedSince = shiftDay(world.madeOn, -world.daysOfActivity);
   const isNoticed = ({launchDay, makerIds}) =>
     launchDay >= noticedSince || makerIds.includes(MAKER.id);
@@ -44,13 +49,13 @@ export const seedSample = async (context, world, report) => {
   );
   const moment = {now, firstNames: await readFirstNames(context)};
 
-  const noticed = [];
+  const noticedIds = [];
   const boards = planBoards(world, shiftDay(world.madeOn, DAYS_AHEAD));
   for (const launches of inBatches(boards)) {
     report(`launches from ${launches[0].launchDay}`);
     await storeLaunches(context, launches);
     await storeReactions(context, planReactions(world, launches, moment));
-    noticed.push(...launches.filter(isNoticed).map(launch => launch.id));
+    noticedIds.push(...launches.filter(isNoticed).map(launch => launch.id));
   }
 
   report('Activity and reports');
@@ -58,12 +63,21 @@ export const seedSample = async (context, world, report) => {
   const [[stage]] = planBoards(world, stageDay, day => day === stageDay);
   await stageAnsweredQuestion(context, stage);
   await stageReports(context, world, stage);
-  await storeActivity(context, noticed);
+  await storeActivity(context, noticedIds);
   if (world.hasExtremes) {
     await addExtremes(context, world, moment);
   }
+  report('indexes');
+};
+
+/** Fills a database that holds only the test members. `report` hears of each step. */
+export const seedSample = async (context, world, report) => {
+  const now = context.clock.now();
+  await bulkLoad(context, BULKY_TABLES, () =>
+    addHistory(context, world, now, report),
+  );
   await markActivityRead(context, subHours(now, HOURS_UNREAD));
-  const members = await db.rows(sql`select id from members`);
+  const members = await context.db.rows(sql`select id from members`);
   await indexMembers(
     context,
     members.map(member => member.id),

@@ -4,12 +4,12 @@ const fading = (age, days) => Math.exp(-Math.max(age, 0) / days);
 export const SIZES = {
   usual: {
     memberCount: 5000,
-    mostFollowers: 1500,
-    daysOfActivity: 3,
+    mostFollowers: 1100,
+    daysOfActivity: 2,
     launchCount: (age, random) =>
       Math.round((2 + 19 * fading(age, 410)) * random.between(0.85, 1.15)),
     winningVotes: (age, random) =>
-      (8 + 26 * fading(age, 500) + 280 * fading(age, 35)) *
+      (7 + 17 * fading(age, 500) + 290 * fading(age, 26)) *
       random.between(0.7, 1.3),
     breakoutVotes: (age, random) =>
       random.chance(0.04) ? random.between(200, 900) * fading(age, 900) : 0,

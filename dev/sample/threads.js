@@ -1,8 +1,8 @@
 import {fillIn} from './ideas.js';
 import {idFor, randomFor} from './random.js';
-import {GREETINGS, QUESTIONS, REMARKS} from './words/talk.js';
+import {GREETINGS, SMALL_TALK} from './words/talk.js';
 
-const VOTES_PER_THREAD = 16;
+const THREADS_AT_100_VOTES = 5;
 const LONGEST_WAIT_FOR_ANSWER_MS = 45 * 60_000;
 
 /**
@@ -12,9 +12,8 @@ const LONGEST_WAIT_FOR_ANSWER_MS = 45 * 60_000;
 export const planThreads = (launch, votes, {firstNames, now}) => {
   const {id: productId, name, subject, field, ownThreads, makerIds} = launch;
   const random = randomFor('threads', productId);
-  const count = Math.floor(
-    (votes.length / VOTES_PER_THREAD) * random.between(0.6, 1.4),
-  );
+  const typical = THREADS_AT_100_VOTES * (votes.length / 100) ** 0.75;
+  const count = Math.floor(typical * random.between(0.7, 1.3));
   if (count === 0 || makerIds.length === 0) {
     return [];
   }
@@ -34,7 +33,7 @@ export const planThreads = (launch, votes, {firstNames, now}) => {
       createdAt: new Date(Math.min(...votes.map(vote => vote.createdAt))),
     });
   }
-  const general = [...field.questions, ...QUESTIONS, ...REMARKS];
+  const general = [...field.questions, ...SMALL_TALK];
   const threads = [...ownThreads, ...random.some(general, count)].slice(
     0,
     count,

@@ -6,8 +6,11 @@ const SHARE_THERE_FROM_THE_START = 0.2;
 
 export const OPENING = startOfDay(shiftDay(FIRST_DAY, -30));
 
+const memberIds = [];
+
 /** The made-up members are numbered in the order that they joined. */
-export const memberIdOf = number => idFor('member', number);
+export const memberIdOf = number =>
+  (memberIds[number] ??= idFor('member', number));
 
 /** What every part of a sample is worked out from. */
 export const createWorld = ({sizeName, madeOn}) => {

@@ -41,9 +41,7 @@ export const NAME_ENDINGS = list(`
   pillar:pillar knot gate:gate crew basket:basket pal prism:triangle dash radar:radar hop
   wave:sine-wave snap glint:shimmer zip spark:creation pop atom:atom bright kettle:kettle swift
   bean:coffee neat arrow:bow-arrow ready ferry:ferry trail comet:meteor nova bow:looks vista
-  helm:ship-wheel garden finch:bird lark:bird fern:leaf cedar:pine-tree`).map(
-  entry => entry.split(':'),
-);
+  helm:ship-wheel garden finch lark fern cedar`).map(entry => entry.split(':'));
 
 export const CITIES = list(`
   Accra Amsterdam Auckland Austin Bangalore Berlin Bogotá Bristol Copenhagen Dublin Hanoi Helsinki
