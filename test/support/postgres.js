@@ -4,10 +4,11 @@ import {newId} from '../../server/platform/ids.js';
 /** A PostgreSQL on which tests may create databases. Unset, they use PGlite. */
 export const {TEST_DATABASE_URL} = process.env;
 
-const administer = async statement => {
-  const client = new pg.Client(TEST_DATABASE_URL);
+/** Runs one statement on a connection of its own, and gives its rows. */
+export const administer = async (statement, url = TEST_DATABASE_URL) => {
+  const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 };
 
 /** A new, empty database there: `{url, drop}`. */

@@ -1,18 +1,11 @@
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {after} from 'node:test';
 import {createPostgresDatabase, TEST_DATABASE_URL} from './postgres.js';
+import {scratchFolder} from './scratchFolder.js';
 
 const cleanUps = [];
 after(() => Promise.all(cleanUps.map(cleanUp => cleanUp())));
 
-/** An empty folder that goes when the test file ends. */
-export const scratchFolder = () => {
-  const folder = mkdtempSync(join(tmpdir(), 'sunup-'));
-  process.once('exit', () => rmSync(folder, {recursive: true, force: true}));
-  return folder;
-};
+export {scratchFolder};
 
 /**
  * Settings for a new database that outlives a server, to restart one on it or
