@@ -6,22 +6,27 @@ import Text from '../../../../components/common/Text';
 import {RADIUS, SPACE} from '../../../../constants/theme';
 import {retryQuery} from '../../../../hooks/useRefresh';
 import {themedStyles} from '../../../../hooks/useTheme';
+import {useIsOffline} from '../../../../state/connectivity';
 
 const BONE = {height: 46, radius: RADIUS.chip};
 
 /** Takes the place of a launch's figures while they load, or says why they can't. */
 const MissingFigures = ({query}) => {
   const styles = useStyles();
+  const isOffline = useIsOffline();
   return query.isFetching ? (
-    <Skeleton style={styles.row}>
-      <Bone {...BONE} width={52} style={styles.bone} />
-      <Bone {...BONE} width={80} style={styles.bone} />
-      <Bone {...BONE} style={[styles.bone, styles.rest]} />
+    <Skeleton>
+      <View style={styles.row}>
+        <Bone {...BONE} width={52} style={styles.bone} />
+        <Bone {...BONE} width={80} style={styles.bone} />
+        <Bone {...BONE} style={[styles.bone, styles.rest]} />
+      </View>
+      <Bone width={140} style={[styles.bone, styles.line]} />
     </Skeleton>
   ) : (
     <View style={styles.row}>
       <Text color="inkMuted" style={styles.rest}>
-        {query.isPaused
+        {isOffline
           ? 'Your figures need a connection.'
           : "Your figures didn't load."}
       </Text>
@@ -40,10 +45,11 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.lg,
-    marginTop: 6,
+    marginVertical: 6,
   },
   bone: {opacity: 0.25, backgroundColor: colors.accent},
   rest: {flex: 1},
+  line: {marginVertical: 15},
 }));
 
 export default MissingFigures;

@@ -38,8 +38,8 @@ const YourLaunch = ({product, unansweredCount, onShowUnanswered}) => {
       ) : (
         <MissingFigures query={query} />
       )}
-      <View style={styles.foot}>
-        {figures && (
+      {figures && (
+        <View style={styles.foot}>
           <View style={styles.gap}>
             <Icon
               name={figures.rank === 1 ? 'trophy-outline' : 'stairs-up'}
@@ -50,19 +50,19 @@ const YourLaunch = ({product, unansweredCount, onShowUnanswered}) => {
               {describeGap(figures)}
             </Text>
           </View>
-        )}
-        {unansweredCount > 0 && (
-          <Button
-            small
-            variant="outline"
-            icon="comment-outline"
-            title={`${formatCount(unansweredCount)} unanswered`}
-            label={`Show ${countOf(unansweredCount, 'unanswered comment')}`}
-            onPress={onShowUnanswered}
-            style={styles.unanswered}
-          />
-        )}
-      </View>
+          {unansweredCount > 0 && (
+            <Button
+              small
+              variant="outline"
+              icon="comment-outline"
+              title={`${formatCount(unansweredCount)} unanswered`}
+              label={`Show ${countOf(unansweredCount, 'unanswered comment')}`}
+              onPress={onShowUnanswered}
+              style={styles.unanswered}
+            />
+          )}
+        </View>
+      )}
     </Card>
   );
 };

@@ -23,7 +23,7 @@ const CommentBody = ({text}) => (
 
 const styles = StyleSheet.create({
   // Its links stay above the part of Reply's target that reaches under them.
-  body: {position: 'relative', zIndex: 1, marginTop: 1},
+  body: {position: 'relative', zIndex: 1, marginTop: 1, textAlign: 'auto'},
 });
 
 export default CommentBody;

@@ -12,7 +12,7 @@ import {
   TYPE,
 } from '../../../../constants/theme';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
-import {useIsKeyboardOpen} from '../../../../hooks/useIsKeyboardOpen';
+import {useKeyboardHeight} from '../../../../hooks/useKeyboardHeight';
 import {usePostComment} from '../../../../hooks/usePostComment';
 import {themedStyles, useColors} from '../../../../hooks/useTheme';
 import {changeDraft, useDraft} from '../../../../state/drafts';
@@ -31,7 +31,8 @@ const Composer = ({product, inputRef}) => {
   const styles = useStyles();
   const colors = useColors();
   const {bottom} = useSafeAreaInsets();
-  const paddingBottom = Math.max(useIsKeyboardOpen() ? 0 : bottom, 10);
+  // An open keyboard covers the home bar.
+  const paddingBottom = Math.max(useKeyboardHeight() > 0 ? 0 : bottom, 10);
   const draft = useDraft(product.id);
   const {send, isSending, error} = usePostComment(product, draft);
 

@@ -7,15 +7,17 @@ const [SHOW, HIDE] =
     ? ['keyboardWillShow', 'keyboardWillHide']
     : ['keyboardDidShow', 'keyboardDidHide'];
 
-/** Whether a phone's keyboard is on screen, where it covers the home bar. */
-export const useIsKeyboardOpen = () => {
-  const [isOpen, setIsOpen] = useState(false);
+/** The height of a phone's keyboard: 0 while it is hidden, and in a browser. */
+export const useKeyboardHeight = () => {
+  const [height, setHeight] = useState(0);
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener(SHOW, () => setIsOpen(true)),
-      Keyboard.addListener(HIDE, () => setIsOpen(false)),
+      Keyboard.addListener(SHOW, event =>
+        setHeight(event.endCoordinates.height),
+      ),
+      Keyboard.addListener(HIDE, () => setHeight(0)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
-  return isOpen;
+  return height;
 };
