@@ -13,6 +13,7 @@ const resembles = (phrase, typed) =>
 const WAYS = [
   ({name}, typed) => name.joined === typed.joined,
   ({name}, typed) => name.joined.startsWith(typed.joined),
+  ({name}, typed) => hasEveryWord(name.words, typed),
   ({aliases}, typed) =>
     aliases.some(alias => alias.joined.startsWith(typed.joined)),
   ({words}, typed) => hasEveryWord(words, typed),

@@ -26,9 +26,6 @@ create table category_pairs (
 
 create index category_totals on category_pairs (category_id) where category_id = other_id;
 
-comment on table category_products is 'derived';
-comment on table category_pairs is 'derived';
-
 create function count_category_pairs(product_ids text[], step integer) returns void
 language sql as $$
   insert into category_pairs as pair (category_id, other_id, product_count)

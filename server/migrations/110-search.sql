@@ -26,10 +26,6 @@ create index search_members_by_key on search_members using gin (keys);
 -- Each indexed word once, to try the corrections of a typo against.
 create table search_words (word text collate "C" primary key);
 
-comment on table search_products is 'derived';
-comment on table search_members is 'derived';
-comment on table search_words is 'derived';
-
 create function refile_product() returns trigger language plpgsql as $$
 begin
   update search_products
