@@ -1,1 +1,2 @@
-export {};
+export {DATE_ORDERS} from './dates.js';
+export {importArchive} from './service.js';
