@@ -11,7 +11,8 @@ import Text from './common/Text';
 import Touchable from './common/Touchable';
 import FollowButton from './FollowButton';
 
-const NARROWEST_IN_ONE_LINE = 250;
+const NARROWEST_BESIDE_BUTTON = 250;
+const NARROWEST_FOR_ONE_NOTE_LINE = 350;
 
 /**
  * A member who opens their profile, with a Follow button. Under the name stand
@@ -28,14 +29,14 @@ const MemberLine = ({
   const {width, textScale} = useLayout();
   const {followerCount} = useFollow(member);
   const isSelf = member.id === useMemberId();
-  const isStacked = width / textScale < NARROWEST_IN_ONE_LINE;
+  const isStacked = width / textScale < NARROWEST_BESIDE_BUTTON;
+  const hasOneNoteLine = width / textScale >= NARROWEST_FOR_ONE_NOTE_LINE;
   const note = detail ?? countOf(followerCount, 'follower');
   const lines = isStacked ? undefined : 1;
 
   return (
     <View testID="member-row" style={!isStacked && styles.row}>
       <Touchable
-        label={`${member.displayName}, ${title}, ${note}`}
         onPress={() => open.profile(member.id)}
         style={[styles.row, styles.main, !isStacked && styles.fill]}>
         <Avatar member={member} />
@@ -43,7 +44,7 @@ const MemberLine = ({
           <Text variant="button" numberOfLines={lines}>
             {member.displayName}
           </Text>
-          <View style={!isStacked && styles.notes}>
+          <View style={hasOneNoteLine && styles.notes}>
             <Text
               variant="caption"
               color="inkMuted"
@@ -51,8 +52,8 @@ const MemberLine = ({
               style={styles.title}>
               {title}
             </Text>
-            <Text variant="caption" color="inkMuted">
-              {isStacked ? note : `· ${note}`}
+            <Text variant="caption" color="inkMuted" style={styles.note}>
+              {hasOneNoteLine ? `· ${note}` : note}
             </Text>
           </View>
         </View>
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   notes: {flexDirection: 'row', gap: 3},
   title: {flexShrink: 1},
+  note: {flexShrink: 0},
   below: {alignItems: 'flex-end', paddingBottom: SPACE.sm},
 });
 

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import HeaderBar from '../../components/common/HeaderBar';
 import IconButton from '../../components/common/IconButton';
 import PageSkeleton from '../../components/common/PageSkeleton';
@@ -16,7 +17,7 @@ import Launches from './components/Launches';
 import ProfileHeader from './components/ProfileHeader';
 
 /** A member's public page, with their launches. */
-const ProfileScreen = ({route}) => {
+const ProfileScreen = ({route, navigation}) => {
   const {idOrHandle} = route.params;
   const query = useProfile(idOrHandle);
   const launches = useProfileList(idOrHandle, 'products');
@@ -24,6 +25,13 @@ const ProfileScreen = ({route}) => {
   const profile = query.data;
   const isSelf = profile?.id === useMemberId();
   const isBlocked = useIsBlocked(profile?.id);
+
+  // The member can change their own handle from here, which would end this link.
+  useEffect(() => {
+    if (isSelf && idOrHandle !== profile.id) {
+      navigation.setParams({idOrHandle: profile.id});
+    }
+  }, [isSelf, idOrHandle, profile, navigation]);
 
   return (
     <Screen>

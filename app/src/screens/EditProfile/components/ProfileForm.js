@@ -4,6 +4,7 @@ import {Keyboard, ScrollView, StyleSheet} from 'react-native';
 import {FIELDS} from '../../../../../domain/fields.js';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
+import ConfirmSheet from '../../../components/common/ConfirmSheet';
 import HeaderBar from '../../../components/common/HeaderBar';
 import OfflineBanner from '../../../components/common/OfflineBanner';
 import TextField from '../../../components/common/TextField';
@@ -12,7 +13,6 @@ import {useProfileForm} from '../../../hooks/useProfileForm';
 import {openSheet} from '../../../state/sheet';
 import {showToast} from '../../../state/toast';
 import AvatarPicker from './AvatarPicker';
-import DiscardSheet from './DiscardSheet';
 
 const AS_TYPED = {autoCapitalize: 'none', autoCorrect: false};
 
@@ -28,8 +28,14 @@ const ProfileForm = ({title, me}) => {
 
   usePreventRemove(hasUnsavedEdits, ({data}) => {
     Keyboard.dismiss();
-    openSheet(DiscardSheet, {
-      onDiscard: () => navigation.dispatch(data.action),
+    openSheet(ConfirmSheet, {
+      title: 'Discard your changes?',
+      message: "What you typed hasn't been saved.",
+      confirmTitle: 'Discard',
+      onConfirm: () => {
+        navigation.dispatch(data.action);
+        return {error: null};
+      },
     });
   });
 

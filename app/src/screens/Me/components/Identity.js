@@ -19,7 +19,7 @@ const Identity = ({profile}) => {
   const {width, textScale} = useLayout();
   if (!profile) {
     return (
-      <Skeleton style={styles.identity}>
+      <Skeleton style={[styles.identity, styles.fill]}>
         <Bone onChrome width={AVATAR_SIZE} height={AVATAR_SIZE} />
         <Bone onChrome width="50%" height={20} />
       </Skeleton>
@@ -30,41 +30,38 @@ const Identity = ({profile}) => {
     displayName.length * TITLE_LETTER_WIDTH * textScale <=
     width - WIDTH_AROUND_NAME;
   return (
-    <Touchable
-      label={`${displayName}, @${handle}. See your profile`}
-      onPress={() => open.profile(id)}
-      style={styles.identity}>
-      <Avatar member={profile} size={AVATAR_SIZE} />
-      <View style={styles.words}>
-        <Text
-          heading={1}
-          variant={fitsAsTitle ? 'title' : 'heading'}
-          weight="extraBold"
-          color="onChrome"
-          maxScale={1.25}
-          numberOfLines={2}>
-          {displayName}
-        </Text>
-        <Text
-          color={suspended ? 'accent' : 'onChromeMuted'}
-          maxScale={1.25}
-          numberOfLines={1}>
-          {suspended ? 'Suspended' : `@${handle}`}
-        </Text>
-      </View>
-    </Touchable>
+    <View role="heading" aria-level={1} style={styles.fill}>
+      <Touchable onPress={() => open.profile(id)} style={styles.identity}>
+        <Avatar member={profile} size={AVATAR_SIZE} />
+        <View style={styles.fill}>
+          <Text
+            variant={fitsAsTitle ? 'title' : 'heading'}
+            weight="extraBold"
+            color="onChrome"
+            maxScale={1.25}
+            numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text
+            color={suspended ? 'accent' : 'onChromeMuted'}
+            maxScale={1.25}
+            numberOfLines={1}>
+            {suspended ? 'Suspended' : `@${handle}`}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
   identity: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     borderRadius: RADIUS.control,
   },
-  words: {flex: 1},
+  fill: {flex: 1},
 });
 
 export default Identity;

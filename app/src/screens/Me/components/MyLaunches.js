@@ -18,15 +18,7 @@ const manageOnWebsite = () => openWebsite('/launches');
 
 const LiveRow = ({product, onRejoin}) => {
   useLiveRank(product, onRejoin);
-  return (
-    <ProductRow
-      highlighted
-      product={product}
-      rank={product.rank}
-      showDayRank
-      showDay
-    />
-  );
+  return <ProductRow highlighted product={product} showDayRank showDay />;
 };
 
 /** The member's launches: scheduled, live today, and past. */

@@ -20,7 +20,7 @@ const Suggestions = () => {
       <EmptyState
         icon="account-heart-outline"
         title="Never miss a launch"
-        message="Follow makers, and everything they launch shows up here."
+        message="Follow makers to get their launches here."
         action={
           hasNone && {title: "Meet today's makers", onPress: () => open.day()}
         }

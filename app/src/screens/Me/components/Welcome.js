@@ -23,8 +23,8 @@ const REASONS = [
   },
   {
     icon: 'comment-outline',
-    title: 'Talk to the people behind it',
-    text: 'Ask a question, or answer one on your own launch.',
+    title: 'Join the conversation',
+    text: 'Ask questions and give feedback.',
   },
 ];
 

@@ -17,7 +17,7 @@ const Launches = ({profile, isSelf, ...listProps}) => {
   const noneYet = {
     icon: 'rocket-launch-outline',
     title: 'No launches yet.',
-    message: `On Sunup since ${formatDay(dayOf(profile.createdAt))}. Their first launch will show here.`,
+    message: `On Sunup since ${formatDay(dayOf(profile.createdAt))}.\nTheir first launch will show here.`,
     action: {
       variant: 'outline',
       title: "See today's launches",

@@ -5,6 +5,7 @@ import {create} from 'zustand';
 import SegmentedControl from '../../../components/common/SegmentedControl';
 import {SPACE} from '../../../constants/theme';
 import {useIsByFollowed} from '../../../hooks/useFollow';
+import {useRelations} from '../../../state/relations';
 import {signedOut, useMemberId} from '../../../state/session';
 
 const OPTIONS = [
@@ -24,6 +25,7 @@ signedOut.listen(() => choose('all'));
 export const useFollowingFilter = allRows => {
   const navigation = useNavigation();
   const isMember = Boolean(useMemberId());
+  const followsAnyone = useRelations(sets => sets.followingIds.size > 0);
   const choice = useChoice();
   const isByFollowed = useIsByFollowed();
   const rows = useMemo(
@@ -48,10 +50,14 @@ export const useFollowingFilter = allRows => {
     ),
     empty: {
       icon: 'account-check-outline',
-      title: 'Nobody you follow launched on this day.',
-      message: 'Your feed has all their launches, or makers to start with.',
+      title: followsAnyone
+        ? 'Nobody you follow launched on this day.'
+        : "You don't follow anyone yet.",
+      message: followsAnyone
+        ? 'Your feed has their launches from every day.'
+        : 'Follow makers to pick out their launches here.',
       action: {
-        title: 'Open your feed',
+        title: followsAnyone ? 'Open your feed' : 'Find makers',
         onPress: () =>
           navigation.navigate('MeTab', {
             screen: 'Me',
