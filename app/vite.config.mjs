@@ -2,6 +2,7 @@ import {join} from 'node:path';
 import {defineConfig} from 'vite';
 import {fonts} from './web/plugins/fonts.mjs';
 import {precompress} from './web/plugins/precompress.mjs';
+import {serviceWorker} from './web/plugins/serviceWorker.mjs';
 
 const EXTENSIONS = ['.js', '.ts', '.tsx', '.mjs', '.json'];
 
@@ -27,6 +28,7 @@ export default defineConfig(({mode}) => ({
       textFolder: inApp('src/assets/fonts'),
       iconSources: [inApp('src'), inApp('../server/features/categories')],
     }),
+    serviceWorker(inApp('web/worker.js')),
     mode === 'production' && precompress(),
   ],
   define: {

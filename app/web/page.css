@@ -41,3 +41,9 @@ body {
 .launch a {
   color: inherit;
 }
+
+/* A switch's unseen input reaches beyond its track, to fit a thumb. */
+input[role='switch'] {
+  top: calc(50% - 22px);
+  height: 44px;
+}
