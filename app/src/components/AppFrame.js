@@ -2,13 +2,17 @@ import {Platform, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH} from '../constants/theme';
 import {themedStyles} from '../hooks/useTheme';
+import {isOffline} from '../state/connectivity';
 import {TOUCH_WATCHERS} from '../state/touches';
 import {preloadLazyParts} from './common/lazyPart';
 
+const preload = () => isOffline() || preloadLazyParts();
+
 // Someone who only glances at the board never downloads the other screens.
 const PRELOAD_ON_FIRST_USE = Platform.OS === 'web' && {
-  onPointerDown: preloadLazyParts,
-  onFocus: preloadLazyParts,
+  onPointerUp: preload,
+  onPointerCancel: preload,
+  onKeyUp: preload,
 };
 
 /** The window: the app as a centred column on a navy ground. */

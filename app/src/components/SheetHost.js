@@ -67,7 +67,7 @@ const SheetHost = () => {
           </View>
         </View>
       </KeyboardAvoidingView>
-      {isOpen && <ToastHost />}
+      {isOpen && <ToastHost position="top" />}
     </Modal>
   );
 };

@@ -28,8 +28,8 @@ const CONFIG = {
 };
 
 /** Shows the toast. One is mounted at a time: in the sheet while that is open. */
-const ToastHost = () => {
-  const {bottom} = useSafeAreaInsets();
+const ToastHost = ({position = 'bottom'}) => {
+  const {top, bottom} = useSafeAreaInsets();
   const toast = useToast(state => state.toast);
 
   useEffect(() => {
@@ -42,7 +42,8 @@ const ToastHost = () => {
     <Toast
       config={CONFIG}
       type="message"
-      position="bottom"
+      position={position}
+      topOffset={top + SPACE.lg}
       bottomOffset={bottom + ABOVE_TAB_BAR}
     />
   );

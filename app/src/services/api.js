@@ -66,6 +66,10 @@ api.interceptors.request.use(config => {
   if (config.token) {
     config.headers.set(bearer(config.token), false);
   }
+  if (config.data === undefined) {
+    // axios would label a bodiless PUT as a form, which the API doesn't read.
+    config.headers.setContentType(false);
+  }
   return config;
 });
 

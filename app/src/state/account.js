@@ -25,6 +25,11 @@ const endSession = async () => {
   await Promise.all([clearing, storage.removeUnder(`${PERSONAL}:`)]);
 };
 
+const askToSignInAgain = () => {
+  endSession();
+  openSheet(SIGN_IN_SHEET, {action: runningAction(), wasSignedOut: true});
+};
+
 /** `signIn(provider, action?)`: signs in, then completes the waiting action. */
 export const signIn = defineProviderFlow('signIn', {
   start: authService.start,
@@ -62,6 +67,11 @@ export const signOutAfter = async request => {
   try {
     await request();
     await endSession();
+  } catch (error) {
+    if (error.status === 401) {
+      askToSignInAgain();
+    }
+    throw error;
   } finally {
     isLeaving = false;
   }
@@ -76,7 +86,6 @@ export const restoreSession = async () => {
 export const watchSession = () =>
   sessionRefused.listen(() => {
     if (currentMemberId() && !isLeaving) {
-      endSession();
-      openSheet(SIGN_IN_SHEET, {action: runningAction(), wasSignedOut: true});
+      askToSignInAgain();
     }
   });
