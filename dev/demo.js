@@ -16,9 +16,9 @@ ${TEST_LOGINS.map(({name, note}) => `  ${name.padEnd(13)}${note}`).join('\n')}
 `;
 
 try {
-  const demo = await startDemo(process.env, step =>
-    console.log(`Making the sample: ${step}`),
-  );
+  const demo = await startDemo(process.env, {
+    report: step => console.log(`Making the sample: ${step}`),
+  });
   closeWithGrace(async ({err}) => {
     if (err) {
       console.error(err);

@@ -26,7 +26,10 @@ const fillDatabase = async (context, sample, report) => {
  * routes and the sample that `env` asks for. `report` hears each step of making
  * that sample. Returns `{url, context, close}`.
  */
-export const startDemo = async (env, report) => {
+export const startDemo = async (
+  env,
+  {report, clock = createSettableClock()} = {},
+) => {
   const {sample, isInMemory, serverEnv} = readDemoSettings(env);
   const url = readSettings(serverEnv).PUBLIC_URL;
   const provider = await startLocalProvider({
@@ -37,7 +40,7 @@ export const startDemo = async (env, report) => {
     const context = await openContext({
       kind: 'demo',
       settings: readSettings({...serverEnv, ...provider.settings}),
-      clock: createSettableClock(),
+      clock,
       engine: isInMemory ? await openMemoryEngine() : undefined,
     });
     await fillDatabase(context, sample, report);

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {shiftDay} from '../../domain/days.js';
 import {updateProduct} from '../../server/features/products/index.js';
@@ -68,7 +69,12 @@ export const topUpSample = async (
     onDays(day => day <= today),
   );
   const moment = {now, firstNames: await readFirstNames(context)};
-  await storeReactions(context, planReactions(world, opened, moment));
+  for (const day of new Set(opened.map(launch => launch.launchDay))) {
+    const board = opened.filter(launch => launch.launchDay === day);
+    // The embedded database runs on the main thread, which also has to serve.
+    await setImmediate();
+    await storeReactions(context, planReactions(world, board, moment));
+  }
   await storeActivity(
     context,
     opened
