@@ -24,3 +24,7 @@ export const appPaths = {
   maker: ({handle}) => `/app/makers/@${handle}`,
   category: ({slug}) => `/app/categories/${slug}`,
 };
+
+/** The link that opens the same screen in an installed phone app. */
+export const phoneLink = appPath =>
+  appPath.replace(appPaths.home, 'app.sunup://');

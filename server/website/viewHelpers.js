@@ -19,7 +19,7 @@ export {countOf, formatCount} from '../../domain/text.js';
 export {CATEGORY_ICONS} from '../features/categories/index.js';
 export {DAYS_AHEAD, RELAUNCH_MONTHS} from '../features/launches/index.js';
 export {STYLESHEET_PATH} from './assets.js';
-export {appPaths, paths} from './paths.js';
+export {appPaths, paths, phoneLink} from './paths.js';
 
 const require = createRequire(import.meta.url);
 

@@ -8,4 +8,7 @@ const each = (selector, enhance) =>
 
 each('[data-picker]', enhancePicker);
 each('[data-launch-form]', enhanceLaunchForm);
+each('input[readonly]', field =>
+  field.addEventListener('focus', () => field.select()),
+);
 each('[data-day]', note => showLocalTime(note, note.dataset.day));

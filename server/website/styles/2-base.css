@@ -4,6 +4,8 @@
   box-sizing: border-box;
   min-width: 0;
   margin: 0;
+  /* The typeface's own spaces are narrow. */
+  word-spacing: 0.06em;
 }
 [hidden] {
   display: none !important;
@@ -19,6 +21,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 main {
   flex: 1;

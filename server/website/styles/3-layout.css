@@ -65,15 +65,16 @@
   display: flex;
   flex-basis: 100%;
   flex-wrap: wrap;
+  justify-content: space-between;
   order: 1;
-  column-gap: clamp(16px, 5vw, 28px);
+  column-gap: 8px;
 }
 .nav-link {
   display: inline-flex;
   align-items: center;
   min-height: var(--target);
   color: var(--ink-muted);
-  font-size: 0.875rem;
+  font-size: clamp(0.75rem, 3.3vw, 0.875rem);
   font-weight: 700;
 }
 .nav-link:hover,
@@ -151,13 +152,13 @@ a.standing:hover {
   font-style: normal;
 }
 .hero p {
-  max-width: 32rem;
+  max-width: 34rem;
   font-size: clamp(0.9375rem, 0.85rem + 0.4vw, 1.0625rem);
 }
 .sunrise {
   display: block;
-  width: min(100%, 220px);
-  margin: 16px auto 0;
+  width: min(100%, 176px);
+  margin: 4px auto 0;
 }
 .sunrise .glow {
   fill: var(--accent);
@@ -209,16 +210,35 @@ a.standing:hover {
   }
   .masthead nav {
     flex: 1;
+    justify-content: start;
     order: 0;
+    column-gap: 28px;
   }
   .hero .wrap {
     grid-template-columns: 1fr 28rem;
   }
   .hero-words {
     gap: 20px;
-    padding-block: 40px 56px;
+    padding-block: 24px 44px;
+  }
+  .hero .banner-actions {
+    justify-self: start;
   }
   .sunrise {
     width: 100%;
+  }
+  /* A side column that stands beside two blocks, and between them when narrow. */
+  .columns:has(> .beside-both) {
+    grid-template-rows: auto 1fr;
+    row-gap: 24px;
+  }
+  .beside-both {
+    grid-row: span 2;
+  }
+}
+
+@media not (pointer: coarse) {
+  .phone-link {
+    display: none;
   }
 }

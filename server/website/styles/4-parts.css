@@ -90,7 +90,7 @@ a.entry:hover .name {
 }
 .button.large {
   min-height: 3.25rem;
-  padding-inline: clamp(16px, 2vw, 24px);
+  padding-inline: clamp(8px, 2vw, 24px);
   font-size: 0.9375rem;
 }
 .button:disabled {
@@ -110,7 +110,7 @@ a.entry:hover .name {
   flex: 1 1 auto;
   place-items: center;
   min-height: var(--target);
-  padding-inline: 20px;
+  padding-inline: clamp(10px, 2vw, 20px);
   border-radius: 10px;
   color: var(--on-chrome-muted);
   font-size: 0.875rem;

@@ -37,7 +37,15 @@ legend.label {
   font:
     0.75rem/1.5 ui-monospace,
     monospace;
-  word-break: break-all;
+  text-overflow: ellipsis;
+}
+select.input {
+  padding-right: 40px;
+  background:
+    conic-gradient(from -45deg at bottom, currentColor 90deg, transparent 0)
+      right 16px center / 12px 6px no-repeat,
+    var(--card);
+  appearance: none;
 }
 .problem {
   color: var(--danger);
@@ -122,7 +130,10 @@ legend.label {
   gap: 8px;
 }
 .inline-form .field {
-  flex: 1 1 14rem;
+  flex: 999 1 14rem;
+}
+.inline-form .button {
+  flex-grow: 1;
 }
 .inline-form .input {
   order: 1;

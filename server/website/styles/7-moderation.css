@@ -9,9 +9,6 @@
 .case {
   gap: 16px;
 }
-.case h2::first-letter {
-  text-transform: uppercase;
-}
 .case header,
 .subject {
   padding-block: 0;
