@@ -29,7 +29,7 @@ const requirePublicProduct = async (context, productId) => {
 
 /** The newest top-level comments that meet `condition`, with their first replies. */
 const selectThreads = async (context, viewerId, condition, most) => {
-  // A limit that the planner can't see gives one plan, which is then kept.
+  // Values that the planner can't see give one plan, on the index, which is kept.
   const rows = await context.db.rows(sql`
     with thread as (
       select c.* from comments c
@@ -82,7 +82,7 @@ export const listUnanswered = async (context, view, page) => {
     ${isReadableBy(viewerId)} and c.author_id <> all(${makerIds}) and c.id not in (
       select parent_id from comments
       where author_id = any(${makerIds}) and product_id = ${productId}
-        and parent_id is not null and is_public)`;
+        and (parent_id is null) = false and is_public)`;
   const list = await listThreads(context, view, page, isUnanswered);
   const {count} = await context.db.row(sql`
     select count(*) from comments c

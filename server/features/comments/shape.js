@@ -32,8 +32,7 @@ export const commentSchema = schema.object({
 // Every fragment here speaks of `comments c`. A guest's `viewerId` is null.
 
 export const isReadableBy = viewerId => sql`(
-  c.is_public and (
-    select true from blocks where blocker_id = ${viewerId} and blocked_id = c.author_id) is null)`;
+  c.is_public and c.author_id not in (select blocked_id from blocks where blocker_id = ${viewerId}))`;
 
 const isByDeletedMember = sql`(c.author_id is null and not c.deleted and not c.hidden)`;
 

@@ -6,13 +6,16 @@ import {
   selectProductPage,
 } from '../products/index.js';
 
+/** Joins `products p` by a lookup per row: `offset 0` rules out reading them all. */
+export const lookUpProduct = id =>
+  sql`cross join lateral (select * from products where id = ${id} offset 0) p`;
+
 /**
  * A page of the products that are `shown` among the rows of `product_makers pm`
  * that `madeBy` picks: each once, newest first.
  */
 export const pageOfLaunches = (context, {madeBy, shown}, {cursor, limit}) => {
   const after = readCursor(cursor, ['day', 'time', 'id']);
-  // `offset 0` keeps the join a lookup per row, which stops once the page is full.
   return selectProductPage(
     context,
     sql`
@@ -21,7 +24,7 @@ export const pageOfLaunches = (context, {madeBy, shown}, {cursor, limit}) => {
         select distinct pm.launch_day, pm.product_id from product_makers pm
         where ${madeBy} ${after ? sql`and pm.launch_day <= ${after[0]}` : sql``}
         order by pm.launch_day desc, pm.product_id desc) made
-      cross join lateral (select * from products where id = made.product_id offset 0) p
+      ${lookUpProduct(sql`made.product_id`)}
       where ${shown}
         ${after ? sql`and (p.launch_day, p.created_at, p.id) < (${after[0]}, ${after[1]}, ${after[2]})` : sql``}
       order by made.launch_day desc, p.created_at desc, p.id desc limit ${limit + 1}`,

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {firstDayOfPeriod, startOfDay} from '../../../domain/days.js';
 import {blockBetween, memberColumns, selectMembers} from '../members/index.js';
 import {isPublic} from '../products/index.js';
+import {lookUpProduct} from './launches.js';
 
 const CANDIDATES = 200;
 const SUGGESTIONS = 5;
@@ -9,7 +10,8 @@ const SUGGESTIONS = 5;
 // An archive's votes have no time of their own, so they count on the launch day.
 const rankMakers = context => {
   const firstDay = firstDayOfPeriod('month', context.clock.today());
-  return context.cache.read({key: `recentMakers ${firstDay}`}, () =>
+  const entry = {key: `recentMakers ${firstDay}`, until: 'products:changed'};
+  return context.cache.read(entry, () =>
     context.db.rows(sql`
       select pm.member_id, sum(received.votes)::integer as votes
       from (
@@ -19,8 +21,9 @@ const rankMakers = context => {
         select p.id, p.carried_votes from products p
         where p.launch_day >= ${firstDay} and p.carried_votes > 0 and ${isPublic(context)}
       ) received
-      join products p on p.id = received.product_id and ${isPublic(context)}
+      ${lookUpProduct(sql`received.product_id`)}
       cross join unnest(p.maker_ids) as pm (member_id)
+      where ${isPublic(context)}
       group by pm.member_id order by votes desc, pm.member_id
       limit ${sql.lit(CANDIDATES)}`),
   );

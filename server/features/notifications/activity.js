@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {readCursor, toPage} from '../../platform/paging.js';
-import {stands} from './rules.js';
+import {standsFor} from './rules.js';
 import {activityColumns, toActivity} from './shape.js';
 
 /** Counting stops here, so a long unread list costs no more than a short one. */
@@ -24,7 +24,7 @@ const limitOf = ({most}) => sql`limit (select ${most}::integer)`;
 
 const entries = (span, condition = sql`true`) => sql`
   select a.* from activity a
-  where a.recipient_id = ${span.memberId} and ${condition} and ${isWithin(span)} and ${stands}
+  where ${standsFor(span.memberId)} and ${condition} and ${isWithin(span)}
   ${newestFirst} ${limitOf(span)}`;
 
 // Hops along the index from one product and day to the next, so a group costs
@@ -36,7 +36,7 @@ const latestUpvotes = span => sql`
     select next.* from hop, lateral (
       select a, ${entryDay} as day, a.product_id, hop.found + (${isWithin(span)})::integer
       from activity a
-      where a.recipient_id = ${span.memberId} and a.type = 'upvote' and ${stands}
+      where ${standsFor(span.memberId)} and a.type = 'upvote'
         and (${entryDay}, a.product_id) < (hop.day, hop.product_id)
         and ${entryDay} >= ${utcDay(span.since)}
       order by ${entryDay} desc, a.product_id desc, a.created_at desc, a.id desc limit 1) next
@@ -45,13 +45,12 @@ const latestUpvotes = span => sql`
   select a.* from hop, lateral (select (entry).*) a where ${isWithin(span)}`;
 
 const groups = span => sql`
-  (${latestUpvotes(span)}) union all (${entries(span, sql`a.type <> 'upvote'`)})
-  ${newestFirst} ${limitOf(span)}`;
+  (${entries(span, sql`a.type <> 'upvote'`)}) union all (${latestUpvotes(span)})`;
 
-const groupSize = sql`
+const groupSize = memberId => sql`
   case when latest.type = 'upvote' then (
     select count(*) from activity a
-    where a.recipient_id = latest.recipient_id and a.type = 'upvote' and ${stands}
+    where ${standsFor(memberId)} and a.type = 'upvote'
       and ${entryDay} = ${utcDay(sql`latest.created_at`)} and a.product_id = latest.product_id)
   else 1 end`;
 
@@ -67,9 +66,11 @@ const listWith = (select, size) => async (context, memberId, page) => {
     most: MAX_UNREAD_COUNT,
   };
   const rows = await context.db.rows(sql`
-    select entry.*, ${size} as count, latest.created_at <= ${readUntil} as read, unread_count
-    from (select count(*) as unread_count from (${select(unread)}) a) unread
-    left join (${select(shown)}) latest on true,
+    select entry.*, ${size(memberId)} as count, latest.created_at <= ${readUntil} as read, unread_count
+    from (
+      select count(*) as unread_count from (select from (${select(unread)}) a ${limitOf(unread)}) a
+    ) unread
+    left join (select * from (${select(shown)}) a ${newestFirst} ${limitOf(shown)}) latest on true,
       lateral (select ${activityColumns} from (select latest.*) a) entry
     order by latest.created_at desc, latest.id desc`);
   const items = rows.filter(row => row.id).map(row => toActivity(context, row));
@@ -80,7 +81,7 @@ const listWith = (select, size) => async (context, memberId, page) => {
 };
 
 /** A member's Activity, newest first, with one item for each event. */
-export const listActivity = listWith(entries, sql`1`);
+export const listActivity = listWith(entries, () => sql`1`);
 
 /** The same, with a product's upvotes of one UTC day folded into the latest. */
 export const listActivityGroups = listWith(groups, groupSize);

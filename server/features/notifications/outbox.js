@@ -1,7 +1,7 @@
 import {subDays} from 'date-fns/subDays';
 import {sql} from 'kysely';
 import {readCursor, toPage} from '../../platform/paging.js';
-import {isSwitchedOn, stands, UPVOTE_PAUSE} from './rules.js';
+import {isSwitchedOn, standsFor, UPVOTE_PAUSE} from './rules.js';
 import {sendPushes} from './sender.js';
 import {activityColumns, toActivity} from './shape.js';
 import {wordPush} from './wording.js';
@@ -22,10 +22,9 @@ export const registerDevice = ({db, clock}, {sessionId}, {token, platform}) =>
 /** Follows `select …`: the entries `a` that `push` may still speak of. */
 const fromEntriesOfPush = memberId => sql`
   from activity a
-  where a.recipient_id = ${memberId} and a.push_at = push.due_at
+  where ${standsFor(memberId)} and ${isSwitchedOn} and a.push_at = push.due_at
     and a.created_at between push.due_at - 2 * ${UPVOTE_PAUSE} and push.due_at
-    and (a.id = push.activity_id or (a.type = 'upvote' and a.product_id = push.product_id))
-    and ${stands} and ${isSwitchedOn}`;
+    and (a.id = push.activity_id or (a.type = 'upvote' and a.product_id = push.product_id))`;
 
 /**
  * The pushes that wait for the viewer's device, oldest first. They are checked

@@ -1,10 +1,14 @@
 import {sql} from 'kysely';
-import {crossesBlock, isSwitchedOn, UPVOTE_PAUSE} from './rules.js';
+import {blockBetween} from '../members/index.js';
+import {isSwitchedOn, UPVOTE_PAUSE} from './rules.js';
 import {sendPushes} from './sender.js';
 
 // All of this runs in the transaction of its cause, which has locked the
 // product, or for a follow both members.
 
+const crossesBlock = blockBetween(sql`a.recipient_id`, sql`a.actor_id`);
+
+// What a push is about, as the outbox's activity_id and product_id.
 const BY_ENTRY = sql`a.id, null`;
 const BY_PRODUCT = sql`null, a.product_id`;
 
