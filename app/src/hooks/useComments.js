@@ -54,10 +54,12 @@ const useLinked = (key, commentId) => {
     queryKey: [...key, 'thread', commentId],
     queryFn: commentId ? () => commentService.thread(commentId) : skipToken,
   });
-  const [wasFound, setWasFound] = useState(false);
+  const [foundId, setFoundId] = useState(null);
+  // One that goes while it is on screen, as by a block, needs no remark.
+  const wasFound = foundId === commentId;
   const complaint = error?.status === 404 && !wasFound && error.message;
   if (data && !wasFound) {
-    setWasFound(true);
+    setFoundId(commentId);
   }
   useEffect(() => {
     if (complaint) {
@@ -69,12 +71,9 @@ const useLinked = (key, commentId) => {
 
 /**
  * A product's comments as list rows: all of them, with the thread of `commentId`
- * first, or `onlyUnanswered`. `spotlightId` is the comment to bring into view.
+ * first, or only the unanswered while a maker has that `filter` on.
  */
-export const useComments = (
-  productId,
-  {commentId, isMaker, onlyUnanswered},
-) => {
+export const useComments = (productId, {commentId, isMaker}) => {
   const key = usePersonalKey('comments', productId);
   const all = useInfiniteQuery(
     pagedQuery([...key, 'all'], cursor =>
@@ -95,6 +94,10 @@ export const useComments = (
   });
   const linked = useLinked(key, commentId);
   const [replyPages, showMoreReplies] = useReplyPages(key);
+  const [filter, setFilter] = useState(null);
+  // A maker's new thread is not unanswered, so posting one lifts the filter.
+  const threadsPosted = posted.filter(comment => !comment.parentId).length;
+  const onlyUnanswered = isMaker && filter?.threadsPosted === threadsPosted;
   const query = onlyUnanswered ? unanswered : all;
   const {data} = query;
 
@@ -121,7 +124,11 @@ export const useComments = (
     query,
     rows,
     showMoreReplies,
-    spotlightId: posted.at(-1)?.id ?? linked?.comment.id,
+    filter: onlyUnanswered ? filter : null,
+    showUnanswered: () => setFilter({threadsPosted}),
+    showAll: () => setFilter(null),
+    linkedId: linked?.comment.id,
+    postedId: posted.at(-1)?.id,
     unansweredCount: unanswered.data?.pages[0].count,
   };
 };

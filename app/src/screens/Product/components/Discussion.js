@@ -1,8 +1,8 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import List from '../../../components/common/List';
 import {useComments} from '../../../hooks/useComments';
+import {useKeyboardHeight} from '../../../hooks/useKeyboardHeight';
 import {figuresKey} from '../../../hooks/useLaunchFigures';
-import {useMotion} from '../../../hooks/useMotion';
 import {refreshComments} from '../../../state/comments';
 import {queryClient} from '../../../state/queryClient';
 import {useMemberId} from '../../../state/session';
@@ -12,23 +12,12 @@ import Composer from './comments/Composer';
 import NoComments from './comments/NoComments';
 import ThreadRow from './comments/ThreadRow';
 import {useCommentActions} from './comments/useCommentActions';
+import {useScrollOnce} from './comments/useScrollOnce';
 import YourLaunch from './YourLaunch';
 
 const OFFLINE = {message: "The comments will load when you're back online."};
 
 const rowType = row => (row.more ? 'more' : `comment:${row.isFirst}`);
-
-/** Scrolls to the row at `index` once for each `occasion`, when the row exists. */
-const useScrollOnce = (list, occasion, index) => {
-  const {isReduced} = useMotion();
-  const served = useRef(null);
-  useEffect(() => {
-    if (list && occasion && index >= 0 && served.current !== occasion) {
-      served.current = occasion;
-      list.scrollToIndex({index, viewPosition: 0.3, animated: !isReduced});
-    }
-  }, [list, occasion, index, isReduced]);
-};
 
 /** The product screen's list: its header, about card and comments. */
 const Discussion = ({product, commentId, top, about}) => {
@@ -36,20 +25,26 @@ const Discussion = ({product, commentId, top, about}) => {
   const listRef = useRef(null);
   const inputRef = useRef(null);
   const [loadedList, setLoadedList] = useState(null);
-  const [filteredAt, setFilteredAt] = useState(null);
   const isMaker = makerIds.includes(useMemberId());
-  const onlyUnanswered = isMaker && Boolean(filteredAt);
-  const {query, rows, showMoreReplies, spotlightId, unansweredCount} =
-    useComments(id, {commentId, isMaker, onlyUnanswered});
-  const actions = useCommentActions(id, inputRef);
-  const showAll = () => setFilteredAt(null);
+  const {
+    query,
+    rows,
+    filter,
+    showAll,
+    showMoreReplies,
+    unansweredCount,
+    ...comments
+  } = useComments(id, {commentId, isMaker});
+  const onlyUnanswered = Boolean(filter);
+  const {actions, subject} = useCommentActions(id, inputRef);
+  const isTyping = useKeyboardHeight() > 0;
 
-  useScrollOnce(
-    loadedList,
-    spotlightId,
-    rows.findIndex(row => row.id === spotlightId),
-  );
-  useScrollOnce(loadedList, filteredAt, rows.length > 0 ? 0 : -1);
+  const list = {view: loadedList, rows};
+  useScrollOnce(list, comments.linkedId);
+  useScrollOnce(list, comments.postedId);
+  useScrollOnce(list, rows[0]?.id, filter);
+  // The keyboard would otherwise cover the comment that is being answered.
+  useScrollOnce(list, subject?.id, isTyping && subject);
 
   const renderRow = useCallback(
     ({item}) => (
@@ -79,7 +74,7 @@ const Discussion = ({product, commentId, top, about}) => {
               <YourLaunch
                 product={product}
                 unansweredCount={unansweredCount}
-                onShowUnanswered={() => setFilteredAt(Date.now())}
+                onShowUnanswered={comments.showUnanswered}
               />
             )}
             {about}

@@ -6,9 +6,9 @@ import {SPACE} from '../../../../constants/theme';
 
 /** The heading above the comments, with the way back from the unanswered ones. */
 const CommentsLabel = ({count, onlyUnanswered, onShowAll}) => {
-  const noun = onlyUnanswered ? 'unanswered comment' : 'comment';
+  const nouns = onlyUnanswered ? ['unanswered', 'unanswered'] : ['comment'];
   return (
-    <SectionLabel title={count ? countOf(count, noun) : 'Comments'}>
+    <SectionLabel title={count ? countOf(count, ...nouns) : 'Comments'}>
       {onlyUnanswered && count > 0 && (
         <Button
           small

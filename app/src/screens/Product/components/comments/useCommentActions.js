@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {COMMENT_EDIT_MINUTES} from '../../../../../../domain/fields.js';
 import ConfirmSheet from '../../../../components/common/ConfirmSheet';
 import {openCommentMenu, openMenu} from '../../../../components/safety/actions';
@@ -12,23 +12,27 @@ import {MINUTE} from '../../../../utils/dates';
 const isEditable = ({createdAt}) =>
   serverNow() - Date.parse(createdAt) < COMMENT_EDIT_MINUTES * MINUTE;
 
-/** What a comment's Reply and "…" do. Replies and edits go to the composer. */
+/**
+ * What a comment's Reply and "…" do. Replies and edits go to the composer;
+ * `subject` is a new `{id}` each time that a comment is taken there.
+ */
 export const useCommentActions = (productId, inputRef) => {
-  const [wantsFocus, setWantsFocus] = useState(false);
+  const [subject, setSubject] = useState(null);
+  const focusedFor = useRef(null);
   // A sheet holds the focus until it has slid away.
   const canFocus = useSheet(sheet => !sheet.content);
 
   useEffect(() => {
-    if (wantsFocus && canFocus) {
+    if (canFocus && focusedFor.current !== subject) {
       inputRef.current.focus();
-      setWantsFocus(false);
+      focusedFor.current = subject;
     }
-  }, [wantsFocus, canFocus, inputRef]);
+  }, [subject, canFocus, inputRef]);
 
-  return useMemo(() => {
+  const actions = useMemo(() => {
     const compose = changes => {
       changeDraft(productId, changes);
-      setWantsFocus(true);
+      setSubject({id: (changes.editing ?? changes.answering).id});
     };
 
     const openOwnMenu = comment => {
@@ -67,4 +71,6 @@ export const useCommentActions = (productId, inputRef) => {
           : openCommentMenu(comment),
     };
   }, [productId]);
+
+  return {actions, subject};
 };
