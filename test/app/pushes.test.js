@@ -99,7 +99,9 @@ test('with permission denied Activity still fills, and Settings leads to the sys
   await press(/^Activity/, 'tab');
   await screen.findByText('No activity yet');
   await teo.put(`/follows/${maker.id}`);
-  await screen.findByRole('button', {name: /teo followed you\s*New/});
+  expect(await screen.findByTestId('activity-row')).toHaveTextContent(
+    /teo followed you New/,
+  );
 
   await press('Settings');
   await screen.findByText(DENIED);

@@ -64,7 +64,8 @@ const MakerFigures = ({profile, isInert, style}) => {
 const styles = StyleSheet.create({
   figures: {flexDirection: 'row', flexWrap: 'wrap', marginVertical: -SPACE.xs},
   figure: {
-    width: '25%',
+    flexGrow: 1,
+    paddingRight: SPACE.xs,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     borderRadius: RADIUS.chip,

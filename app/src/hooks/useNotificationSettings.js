@@ -1,4 +1,4 @@
-import {useQuery,useMutation} from '@tanstack/react-query';
+import {useQuery, useMutation} from '@tanstack/react-query';
 import {notifier} from '../services/notifier';
 import {prefsService} from '../services/prefsService';
 import {pushService} from '../services/pushService';

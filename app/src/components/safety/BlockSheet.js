@@ -18,7 +18,7 @@ const BlockSheet = ({member}) => (
   <ConfirmSheet
     picture={<Avatar member={member} size={56} />}
     title={`Block ${member.displayName}?`}
-    message="They won't be told. You can unblock them in Settings."
+    message="They won't be told. You can undo it in Settings."
     confirmTitle="Block member"
     onConfirm={() => blockMember(member)}>
     <Effects effects={EFFECTS} />

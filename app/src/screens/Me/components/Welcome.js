@@ -33,7 +33,7 @@ const Welcome = () => {
   const styles = useStyles();
   return (
     <>
-      <TabHeader title="Welcome to Sunup" leading={<BrandMark />}>
+      <TabHeader title="Join Sunup" leading={<BrandMark />}>
         <Text color="onChromeMuted" maxScale={1.5}>
           One member, one vote. No ads, no tracking.
         </Text>
@@ -55,7 +55,7 @@ const Welcome = () => {
             </View>
           ))}
         </Card>
-        <SectionLabel title="Sign in or join" />
+        <SectionLabel title="Sign in or sign up" />
         <Card>
           <SignInButtons />
         </Card>

@@ -1,9 +1,9 @@
-import {useEffect, useState} from 'react';
-import {Keyboard, Modal, Platform, ScrollView} from 'react-native';
+import {Modal, Platform, ScrollView} from 'react-native';
 import AwesomeAlert from 'react-native-awesome-alerts';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Text from '../../../components/common/Text';
 import {RADIUS, SPACE} from '../../../constants/theme';
+import {useKeyboardHeight} from '../../../hooks/useKeyboardHeight';
 import {HAS_NATIVE_DRIVER, useMotion} from '../../../hooks/useMotion';
 import {themedStyles} from '../../../hooks/useTheme';
 
@@ -14,26 +14,12 @@ class Alert extends AwesomeAlert {
   componentWillUnmount() {}
 }
 
-// The alert makes its own modal, so no KeyboardAvoidingView can go around it.
-const useKeyboardHeight = () => {
-  const [height, setHeight] = useState(0);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', ({endCoordinates}) =>
-        setHeight(endCoordinates.height),
-      ),
-      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
-    ];
-    return () => listeners.forEach(listener => listener.remove());
-  }, []);
-  return height;
-};
-
 /** A dialog over the whole app. Unmount it to close it: a hidden one reopens. */
 const Dialog = ({title, onClose, children}) => {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const {isReduced} = useMotion();
+  // The alert makes its own modal, so no KeyboardAvoidingView can go around it.
   const keyboardHeight = useKeyboardHeight();
 
   const modalProps = {

@@ -21,7 +21,7 @@ const confirmUnlink = provider =>
   openSheet(ConfirmSheet, {
     picture: <ProviderMark provider={provider} size={40} />,
     title: `Unlink ${PROVIDER_NAMES[provider]}?`,
-    message: 'Signing in with it would then start a separate account.',
+    message: 'It will no longer open this account.',
     confirmTitle: 'Unlink',
     onConfirm: () => unlinkProvider(provider),
   });
@@ -81,7 +81,7 @@ const LinkedSignIns = () => {
   return (
     <SettingGroup
       title="Linked sign-ins"
-      note="Each one opens this same account, in the app and on the website.">
+      note="Each opens this account, here and on the website.">
       {query.data ? (
         query.data.map(row => <SignInRow key={row.provider} {...row} />)
       ) : (
