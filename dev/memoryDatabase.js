@@ -1,5 +1,5 @@
 import {hash} from 'node:crypto';
-import {existsSync, openAsBlob} from 'node:fs';
+import {existsSync} from 'node:fs';
 import {mkdir, readdir, readFile, rename, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {PGlite} from '@electric-sql/pglite';
@@ -38,6 +38,6 @@ export const openMemoryEngine = async () => {
     await writeSnapshot(file);
   }
   return embeddedEngine(
-    await PGlite.create({loadDataDir: await openAsBlob(file)}),
+    await PGlite.create({loadDataDir: new Blob([await readFile(file)])}),
   );
 };

@@ -114,7 +114,7 @@ test('with permission denied Activity still fills, and Settings leads to the sys
   await waitFor(() => expect(screen.queryByText(DENIED)).not.toBeOnTheScreen());
 
   await fireEventAsync(
-    screen.getByRole('switch', {name: 'Follows'}),
+    await screen.findByLabelText('Follows'),
     'valueChange',
     false,
   );

@@ -88,7 +88,7 @@ test('the delete dialog opens and closes, and DELETE erases the account', async 
   await waitFor(() => expect(stored()).not.toContain(teo.id));
   await launchApp(link);
   await screen.findByText('[deleted member]');
-  await screen.findByRole('button', {name: /Pinglet, 10 upvotes/});
+  await screen.findByRole('button', {name: 'Upvote · 10'});
 });
 
 test('a provider is linked from Settings, and signing out closes the session', async () => {

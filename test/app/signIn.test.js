@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {passProvider} from '../support/signInSteps';
 import {demo, launchApp, phone, press, signIn} from './support';
 import {findVotes, upvoteOf} from './support/board';
@@ -9,7 +9,10 @@ const leaveForProvider = async () => {
   const openAuth = jest
     .spyOn(InAppBrowser, 'openAuth')
     .mockReturnValue(new Promise(() => {}));
-  await press('Continue with GitHub');
+  // `press` would wait for the visit to end.
+  fireEvent.press(
+    await screen.findByRole('button', {name: 'Continue with GitHub'}),
+  );
   await waitFor(() => expect(openAuth).toHaveBeenCalled());
   return String(
     await passProvider(openAuth.mock.calls[0][0], {login_hint: 'ada'}),

@@ -26,12 +26,15 @@ const voteRequests = () =>
 /** From now on, records each render of an upvote and of a row around one. */
 const watchRenders = () => {
   const upvotes = jest.spyOn(require('../../app/src/hooks/useVote'), 'useVote');
-  const rows = jest.spyOn(require('../../app/src/hooks/useOpen'), 'useOpen');
+  const rows = jest.spyOn(
+    require('../../app/src/components/ProductRow/Facts'),
+    'default',
+  );
   return {
     counts: () => new Set(upvotes.mock.results.map(({value}) => value.count)),
     products: () =>
       new Set(upvotes.mock.calls.map(([product]) => product.name)),
-    wholeRows: () => rows.mock.calls.length,
+    wholeRows: () => rows.mock.calls.map(([{product}]) => product.name),
   };
 };
 
@@ -154,7 +157,7 @@ test('a vote or live event that changes no order renders one row', async () => {
   await findVotes('Ledgerleaf', 7);
 
   expect(renders.products()).toEqual(new Set(['Pinglet', 'Ledgerleaf']));
-  expect(renders.wholeRows()).toBe(1);
+  expect(renders.wholeRows()).toEqual(['Pinglet']);
 });
 
 test('a live board re-sorts, but not while a finger is down', async () => {

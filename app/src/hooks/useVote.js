@@ -1,4 +1,3 @@
-import {countOf} from '../../../domain/text.js';
 import {voteService} from '../services/voteService';
 import {useNewestCount, newestCount} from '../state/counts';
 import {defineMemberAction} from '../state/memberActions';
@@ -41,7 +40,6 @@ export const useVote = product => {
   const {isOn, count} = useShown(product.id, useNewestCount(product));
   const buttonProps = {
     ...toggleProps(isOn),
-    label: `Upvote ${product.name}, ${countOf(count, 'upvote')}`,
     onPress: () => {
       vote({product, isOn: !isOn});
     },

@@ -18,8 +18,16 @@ const becomeMember = memberId => {
   live.restart();
 };
 
+// It is public, but would tell the next person who had been here.
+const forgetOwnProfile = memberId =>
+  queryClient.removeQueries({
+    predicate: ({queryKey, state}) =>
+      queryKey.includes(memberId) || state.data?.id === memberId,
+  });
+
 const endSession = async () => {
   const clearing = credentials.clear();
+  forgetOwnProfile(currentMemberId());
   becomeMember(null);
   signedOut.emit();
   await Promise.all([clearing, storage.removeUnder(`${PERSONAL}:`)]);

@@ -8,26 +8,19 @@ import {showToast} from './toast';
 /**
  * The one path of every write, as options for a mutation:
  * - `request(input)` sends it, unless the app is offline;
- * - `apply(input)` shows it beforehand, and returns a function that undoes that;
  * - `onSuccess(reply, input)` records it;
- * - a failure is undone and toasted, unless `isShownInPlace(error)`.
+ * - a failure is toasted, unless `isShownInPlace(error)`.
  */
-export const writeOptions = ({request, apply, onSuccess, isShownInPlace}) => ({
+export const writeOptions = ({request, onSuccess, isShownInPlace}) => ({
   mutationFn: input =>
     isOffline() ? Promise.reject(new ApiError(OFFLINE)) : request(input),
-  onMutate: input => ({
-    memberId: currentMemberId(),
-    undo: isOffline() ? undefined : apply?.(input),
-  }),
+  onMutate: () => ({memberId: currentMemberId()}),
   // What comes back after a sign-out must not touch the next member's data.
   onSuccess: (reply, input, {memberId}) =>
     memberId === currentMemberId() && onSuccess?.(reply, input),
-  onError: (error, input, {memberId, undo}) => {
-    if (memberId === currentMemberId()) {
-      undo?.();
-      if (!isShownInPlace?.(error)) {
-        showToast(error.message);
-      }
+  onError: (error, input, {memberId}) => {
+    if (memberId === currentMemberId() && !isShownInPlace?.(error)) {
+      showToast(error.message);
     }
   },
 });

@@ -6,7 +6,7 @@ import {phone} from './phone';
 
 // Replies from a real server arrive when they will, not inside act().
 global.IS_REACT_ACT_ENVIRONMENT = false;
-configure({asyncUtilTimeout: 60_000});
+configure({asyncUtilTimeout: 30_000});
 
 const consoleError = jest.spyOn(console, 'error').mockImplementation();
 

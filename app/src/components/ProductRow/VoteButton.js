@@ -1,4 +1,4 @@
-import {formatCount} from '../../../../domain/text.js';
+import {countOf, formatCount} from '../../../../domain/text.js';
 import {RADIUS, SPACE} from '../../constants/theme';
 import {themedStyles} from '../../hooks/useTheme';
 import {useVote} from '../../hooks/useVote';
@@ -14,6 +14,7 @@ const VoteButton = ({product}) => {
   return (
     <Touchable
       {...buttonProps}
+      label={`Upvote ${product.name}, ${countOf(count, 'upvote')}`}
       style={[styles.button, isVoted && styles.voted]}>
       <Icon name="chevron-up" size={24} color={ink} />
       <Text

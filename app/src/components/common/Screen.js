@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {createScreenStore, ScreenContext} from '../../hooks/useScreen';
@@ -7,14 +8,16 @@ import {themedStyles} from '../../hooks/useTheme';
 const Screen = ({avoidKeyboard, children}) => {
   const styles = useStyles();
   const [store] = useState(createScreenStore);
+  // In a browser, the Tab key would otherwise reach the screens underneath.
+  const ground = {style: styles.screen, inert: !useIsFocused()};
   return (
     <ScreenContext value={store}>
       {avoidKeyboard ? (
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <KeyboardAvoidingView behavior="padding" {...ground}>
           {children}
         </KeyboardAvoidingView>
       ) : (
-        <View style={styles.screen}>{children}</View>
+        <View {...ground}>{children}</View>
       )}
     </ScreenContext>
   );

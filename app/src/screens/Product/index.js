@@ -49,7 +49,6 @@ const ProductScreen = ({route: {params}}) => {
           commentId={params.comment}
           top={<ProductHeader product={product} />}
           about={<About product={product} query={query} />}
-          onRefresh={query.refetch}
         />
       ) : (
         <QueryState query={query} skeleton={SKELETON} />
