@@ -8,12 +8,12 @@ const EXTENSIONS = ['.js', '.ts', '.tsx', '.mjs', '.json'];
 
 const inApp = path => join(import.meta.dirname, path);
 
-// Expo's type declarations and its loader for Metro's chunks are of no use here.
+// Expo's type declarations and its loaders for fonts and Metro's chunks are of no use here.
 const skipMetroOnlyCode = {
   name: 'sunup:skip-metro-only-code',
   load: {
     filter: {
-      id: /expo(-modules-core)?\/src\/(ts-declarations|async-require)\//,
+      id: /expo(-modules-core)?\/src\/(ts-declarations|async-require)\/|\/expo-font\//,
     },
     handler: () => '',
   },

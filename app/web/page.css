@@ -29,6 +29,10 @@ body {
   outline-offset: -2px;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 .launch {
   display: grid;
   justify-items: center;

@@ -6,7 +6,7 @@ import Icon from '../common/Icon';
 import Text from '../common/Text';
 
 // Widths are estimated: measuring would render each row twice while scrolling.
-const LETTER_WIDTH = 6;
+const LETTER_WIDTH = 6.4;
 const AROUND_CHIP = 19;
 const COMMENTS_WIDTH = 36;
 const MORE_WIDTH = 32;
@@ -54,6 +54,7 @@ const Facts = ({product: {commentCount, categories}, room}) => {
 const styles = StyleSheet.create({
   facts: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 5,
     minHeight: 20,

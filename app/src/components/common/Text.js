@@ -30,6 +30,7 @@ const Text = ({
       maxFontSizeMultiplier={maxScale}
       {...(heading && {role: 'heading', 'aria-level': heading})}
       style={[
+        styles.text,
         variants[variant],
         TEXT_SCALE > maxScale && capped(TYPE[variant], maxScale),
         {color: colors[color]},
@@ -46,6 +47,8 @@ const Text = ({
 const variants = StyleSheet.create(TYPE);
 
 const styles = StyleSheet.create({
+  // Without it, a browser lets one long word push its way out of a row.
+  text: {minWidth: 0},
   tabular: {fontVariant: ['tabular-nums']},
   center: {textAlign: 'center'},
   // Right-to-left names stay beside their logos, as they do on a phone.

@@ -24,20 +24,19 @@ const Comment = ({comment, isByMaker, isLinked, actions}) => {
   return (
     <View style={styles.comment}>
       <Touchable
-        label={`Profile of ${name}`}
+        aria-hidden
+        tabIndex={-1}
         onPress={openProfile}
         style={styles.avatar}>
         <Avatar member={author} size={avatarSizeOf(comment)} />
       </Touchable>
       <View style={styles.words}>
         <View style={styles.byline}>
-          <Text
-            weight="bold"
-            numberOfLines={1}
-            onPress={openProfile}
-            style={styles.name}>
-            {name}
-          </Text>
+          <Touchable onPress={openProfile} style={styles.name}>
+            <Text weight="bold" numberOfLines={1}>
+              {name}
+            </Text>
+          </Touchable>
           {isByMaker && (
             <Chip title="Maker" tone={isLinked ? 'selected' : 'accent'} />
           )}
