@@ -14,6 +14,8 @@ const bodyOf = ({status, body}) => {
 
 const forkDemo = async () => {
   const child = fork(join(import.meta.dirname, 'demoProcess.js'), {
+    // Far from UTC, so that a day read in local time would show.
+    env: {...process.env, TZ: 'Asia/Tokyo'},
     execArgv: [],
     serialization: 'advanced',
   });

@@ -33,8 +33,6 @@ const ReasonChoice = ({value, error, onChange}) => {
             title={title}
             detail={DETAILS[reason]}
             onPress={() => onChange(reason)}
-            // In a browser, only buttons answer the space bar by themselves.
-            onKeyDown={event => event.key === ' ' && onChange(reason)}
           />
         ))}
       </Rows>
