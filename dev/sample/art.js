@@ -1,6 +1,8 @@
+import {readdirSync} from 'node:fs';
 import {sendImage} from '../../server/features/images/index.js';
 import {notFound} from '../../server/platform/errors.js';
 import {encodeImage} from '../../server/platform/images.js';
+import {iconOutline} from '../../server/website/icons.js';
 
 // In an order that keeps neighbours far apart.
 export const LOGO_COLORS = `
@@ -44,19 +46,23 @@ export const logoIdOf = ({style, color, icon}) =>
 export const avatarIdOf = handle => `sample-avatar-${handle}`;
 
 // The drawing libraries load on first use, to keep the demo's start short.
-const drawLogo = async recipe => {
+const ICON_FILES = new Set(
+  readdirSync(new URL('svg', import.meta.resolve('@mdi/svg/package.json'))),
+);
+
+const drawLogo = recipe => {
   const [style, color, ...icon] = recipe.split('-');
-  const {default: paths} = await import('@mdi/js');
-  const name = icon
-    .join('-')
-    .replace(/(?:^|-)(.)/g, (_, letter) => letter.toUpperCase());
-  const path = paths[`mdi${name}`];
-  if (!path || !LOGO_STYLES.includes(style) || !LOGO_COLORS.includes(color)) {
+  const name = icon.join('-');
+  if (
+    !ICON_FILES.has(`${name}.svg`) ||
+    !LOGO_STYLES.includes(style) ||
+    !LOGO_COLORS.includes(color)
+  ) {
     throw notFound('This image');
   }
   const {ground, ink} = STYLES[style](`#${color}`);
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 42 42">
-    ${ground}<path transform="translate(9 9)" fill="${ink}" d="${path}"/></svg>`;
+    ${ground}<path transform="translate(9 9)" fill="${ink}" d="${iconOutline(name)}"/></svg>`;
 };
 
 const drawAvatar = async seed => {

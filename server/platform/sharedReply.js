@@ -3,10 +3,11 @@ import {gzipSync} from 'node:zlib';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const SMALLEST_WORTH_COMPRESSING = 1400;
-// Higher levels take twice the time for a few percent.
-const GZIP = {level: 2};
+// Higher levels take twice the time for a few percent. A cached reply holds on
+// to its whole chunk, so that is small.
+const GZIP = {level: 1, chunkSize: 4096};
 
-const finish = (body, type) => {
+const finish = (body, type, acceptsGzip) => {
   const bytes = Buffer.from(body);
   const headers = {
     'content-type': type,
@@ -14,32 +15,30 @@ const finish = (body, type) => {
     etag: `W/"${hash('sha1', bytes, 'base64url')}"`,
     vary: 'accept-encoding',
   };
-  return {bytes, headers, gzipped: null};
+  return acceptsGzip && bytes.length >= SMALLEST_WORTH_COMPRESSING
+    ? {
+        bytes: gzipSync(bytes, GZIP),
+        headers: {...headers, 'content-encoding': 'gzip'},
+      }
+    : {bytes, headers};
 };
 
 /**
  * A route handler for a reply that is the same for every viewer. `render`
- * gives its body, whose bytes, ETag and gzip are kept until the next commit.
+ * gives its body, which is kept as it is sent until the next commit.
  */
 export const sharedBody = (context, type, render) => async (request, reply) => {
+  const {headers, url} = request;
+  const acceptsGzip = Boolean(headers['accept-encoding']?.includes('gzip'));
   // With the day in the key, midnight takes effect at once.
-  const key = context.clock.today() + request.url;
+  const key = context.clock.today() + acceptsGzip + url;
   const kept = await context.cache.read({key}, async () =>
-    finish(await render(request, reply), type),
+    finish(await render(request, reply), type, acceptsGzip),
   );
   reply.headers(kept.headers);
-  if (request.headers['if-none-match']?.includes(kept.headers.etag)) {
-    return reply.code(304).send();
-  }
-  if (
-    kept.bytes.length < SMALLEST_WORTH_COMPRESSING ||
-    !request.headers['accept-encoding']?.includes('gzip')
-  ) {
-    return kept.bytes;
-  }
-  reply.header('content-encoding', 'gzip');
-  kept.gzipped ??= gzipSync(kept.bytes, GZIP);
-  return kept.gzipped;
+  return headers['if-none-match']?.includes(kept.headers.etag)
+    ? reply.code(304).send()
+    : kept.bytes;
 };
 
 /** `sharedBody` for JSON, shaped by the route's reply schema. */

@@ -1,4 +1,3 @@
-import {createRequire} from 'node:module';
 import {utc} from '@date-fns/utc';
 import {format} from 'date-fns/format';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
@@ -19,17 +18,8 @@ export {countOf, formatCount} from '../../domain/text.js';
 export {CATEGORY_ICONS} from '../features/categories/index.js';
 export {DAYS_AHEAD, RELAUNCH_MONTHS} from '../features/launches/index.js';
 export {STYLESHEET_PATH} from './assets.js';
+export {icon} from './icons.js';
 export {appPaths, paths, phoneLink} from './paths.js';
-
-const require = createRequire(import.meta.url);
-
-/** A Material Design icon as inline SVG, by the name that the app uses. */
-export const icon = name => {
-  const key = `mdi-${name}`.replace(/-(.)/g, (_, first) => first.toUpperCase());
-  // Required on first use, so that commands don't load its 3 MB.
-  const path = require('@mdi/js')[key];
-  return `<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="${path}"/></svg>`;
-};
 
 export const formatDay = (day, pattern = 'MMM d, yyyy') =>
   format(day, pattern, {in: utc});

@@ -21,8 +21,11 @@ const madeByFollowed = (memberId, followingCount) => {
 // Checked last, for the few rows that come this far.
 const HAS_PUBLIC_MAKER = sql`(select not suspended from members where id = pm.member_id)`;
 
-const launchedSince = (time, {launchDay, createdAt}) =>
-  launchDay > dayOf(time) || (launchDay === dayOf(time) && createdAt > time);
+const launchedSince = time => {
+  const day = dayOf(time);
+  return ({launchDay, createdAt}) =>
+    launchDay > day || (launchDay === day && createdAt > time);
+};
 
 /**
  * Launches by the makers whom a member follows. `isNew` marks those that came
@@ -45,8 +48,9 @@ export const readFeed = async (context, memberId, page) => {
     {madeBy, shown: isPublic(context)},
     page,
   );
+  const isNew = launchedSince(reader.visitedAt);
   for (const product of items) {
-    product.isNew = launchedSince(reader.visitedAt, product);
+    product.isNew = isNew(product);
   }
   return {items, nextCursor, readAt};
 };

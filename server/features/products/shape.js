@@ -20,9 +20,11 @@ export const fromProductsAbove = sql`
 
 export const dayRank = sql`(select count(*) + 1 ${fromProductsAbove})`;
 
+// Lists are far quicker to read as JSON than as PostgreSQL's arrays.
 export const unrankedColumns = sql`
   p.id, p.name, p.tagline, p.logo_id, p.launch_day, p.vote_count, p.version,
-  p.comment_count, p.maker_ids, p.category_ids, p.created_at`;
+  p.comment_count, p.created_at,
+  to_json(p.maker_ids) as maker_ids, to_json(p.category_ids) as category_ids`;
 
 export const productColumns = sql`${unrankedColumns}, ${dayRank} as rank`;
 

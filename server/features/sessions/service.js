@@ -1,4 +1,5 @@
 import {hash, randomBytes} from 'node:crypto';
+import DataLoader from 'dataloader';
 import {subHours} from 'date-fns/subHours';
 import {sql} from 'kysely';
 import {newId} from '../../platform/ids.js';
@@ -20,12 +21,37 @@ export const openSession = async ({db, clock}, memberId) => {
   return token;
 };
 
+const selectSessions = async (context, hashes) => {
+  const sessions = await context.db.rows(sql`
+    select s.token_hash, s.id as session_id, s.member_id, s.last_used_at, m.suspended, m.moderator
+    from sessions s join members m on m.id = s.member_id
+    where s.token_hash = any((select ${hashes}::text[])::text[])
+      and s.last_used_at > ${idleLimit(context)}`);
+  const byHash = new Map(
+    sessions.map(({tokenHash, ...session}) => [tokenHash, session]),
+  );
+  return hashes.map(tokenHash => byHash.get(tokenHash));
+};
+
+const loaders = new WeakMap();
+
+/** Requests that arrive together look their sessions up in one query. */
+const loaderOf = context => {
+  if (!loaders.has(context.db)) {
+    loaders.set(
+      context.db,
+      new DataLoader(hashes => selectSessions(context, hashes), {
+        cache: false,
+        batchScheduleFn: setImmediate,
+      }),
+    );
+  }
+  return loaders.get(context.db);
+};
+
 const loadViewer = async (context, token) => {
   const {db, clock} = context;
-  const session = await db.row(sql`
-    select s.id as session_id, s.member_id, s.last_used_at, m.suspended, m.moderator
-    from sessions s join members m on m.id = s.member_id
-    where s.token_hash = ${hashOf(token)} and s.last_used_at > ${idleLimit(context)}`);
+  const session = await loaderOf(context).load(hashOf(token));
   if (!session) {
     return undefined;
   }

@@ -2,14 +2,15 @@ import {Refusal, unavailable} from '../../platform/errors.js';
 import {castVotes} from './cast.js';
 
 const MAX_BATCH = 500;
-const MAX_WAITING = 5000;
+const MAX_WAITING = 2500;
+const POSTGRES_LANES = 2;
 
 /**
- * Returns a function that casts one vote. Votes that arrive while a transaction
- * is committing share the next one, so a rush costs few disk syncs and a popular
- * product's row is locked once for all of them. A lone vote waits for nothing.
+ * Votes that arrive while a transaction is committing share the next one, so a
+ * rush costs few disk syncs and a popular product's row is locked once for all
+ * of them. A lone vote waits for nothing.
  */
-export const createVoteQueue = context => {
+const createLane = context => {
   let waiting = [];
   let isWriting = false;
 
@@ -63,4 +64,13 @@ export const createVoteQueue = context => {
         drain();
       }
     });
+};
+
+/** Returns a function that casts one vote. Lanes share no product, so none waits for another. */
+export const createVoteQueue = context => {
+  const lanes = Array.from(
+    {length: context.db.hasOneConnection ? 1 : POSTGRES_LANES},
+    () => createLane(context),
+  );
+  return wish => lanes[wish.productId.charCodeAt(0) % lanes.length](wish);
 };

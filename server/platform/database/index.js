@@ -9,6 +9,13 @@ const SESSION_SETTINGS = CompiledQuery.raw(
   "set jit = off; set max_parallel_workers_per_gather = 0; set time zone 'UTC'",
 );
 
+// Queries are written in the database's own names, so only rows need renaming.
+class CamelCaseRows extends CamelCasePlugin {
+  transformQuery({node}) {
+    return node;
+  }
+}
+
 const queriesOn = kysely => {
   const rows = async query => (await query.execute(kysely)).rows;
   return {
@@ -40,7 +47,7 @@ export const openDatabase = (engine, log) => {
         connection.executeQuery(SESSION_SETTINGS),
     }),
   });
-  const camelCase = new CamelCasePlugin({maintainNestedObjectKeys: true});
+  const camelCase = new CamelCaseRows({maintainNestedObjectKeys: true});
   return {
     ...queriesOn(kysely.withPlugin(camelCase)),
     hasOneConnection: engine.poolConfig.max === 1,
