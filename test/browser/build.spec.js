@@ -1,3 +1,4 @@
+import {readFirstLoad} from './support/firstLoad.js';
 import {expect, test} from './support/index.js';
 
 test('the first load takes at most 400 KB of script and 150 KB of fonts', async ({
@@ -9,18 +10,7 @@ test('the first load takes at most 400 KB of script and 150 KB of fonts', async 
   await app.open();
   await expect(page.getByTestId('product-row')).toBeVisible();
 
-  const {script, fonts} = await page.evaluate(() => {
-    const entries = performance.getEntriesByType('resource');
-    const board = entries.find(({name}) => name.includes('/api/days/'));
-    const sizeOf = ending =>
-      entries
-        .filter(
-          ({name, startTime}) =>
-            name.endsWith(ending) && startTime < board.startTime,
-        )
-        .reduce((sum, {encodedBodySize}) => sum + encodedBodySize, 0);
-    return {script: sizeOf('.js'), fonts: sizeOf('.woff2')};
-  });
+  const {script, fonts} = await readFirstLoad(page);
   expect(Math.min(script, fonts)).toBeGreaterThan(50_000);
   expect(script).toBeLessThanOrEqual(400_000);
   expect(fonts).toBeLessThanOrEqual(150_000);
