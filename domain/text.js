@@ -20,7 +20,8 @@ export const textLength = text => countGraphemes(cleanText(text));
 export const firstCharacters = (text, count) =>
   [...splitGraphemes(text)].slice(0, count).join('');
 
-export const formatCount = count => count.toLocaleString('en-US');
+export const formatCount = count =>
+  count < 1000 ? String(count) : count.toLocaleString('en-US');
 
 /** `countOf(3, 'launch', 'launches')` is "3 launches". */
 export const countOf = (count, one, many = `${one}s`) =>

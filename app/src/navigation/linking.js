@@ -3,15 +3,11 @@ import {
   getPathFromState,
   getStateFromPath,
 } from '@react-navigation/native';
+import mapValues from 'lodash/mapValues';
 import {APP_SCHEME, AUTH_PATH, BROWSER_BASE} from '../constants/links';
 import {SCREENS, TABS} from './routes';
 
 const LEADING_BASE = new RegExp(`^${BROWSER_BASE}`);
-
-const mapValues = (object, change) =>
-  Object.fromEntries(
-    Object.entries(object).map(([name, value]) => [name, change(value)]),
-  );
 
 // A screen has one address, whichever tab it was opened in.
 const PATHS = {screens: mapValues(SCREENS, ({path}) => path)};

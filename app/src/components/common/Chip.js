@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {RADIUS, SPACE, TOUCH_TARGET} from '../../constants/theme';
 import {themedStyles} from '../../hooks/useTheme';
 import Text from './Text';
@@ -16,15 +15,13 @@ const INKS = {
 const Chip = ({title, tone = 'plain', onPress, style, ...props}) => {
   const styles = useStyles();
   const chip = (
-    <View style={[styles.chip, styles[tone], onPress ? styles.large : style]}>
-      <Text
-        numberOfLines={1}
-        variant={onPress ? 'caption' : 'small'}
-        weight="semiBold"
-        color={INKS[tone]}>
-        {title}
-      </Text>
-    </View>
+    <Text
+      variant={onPress ? 'caption' : 'small'}
+      weight="semiBold"
+      color={INKS[tone]}
+      style={[styles.chip, styles[tone], onPress ? styles.large : style]}>
+      {title}
+    </Text>
   );
   return onPress ? (
     <Touchable onPress={onPress} style={[styles.target, style]} {...props}>

@@ -1,4 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {useColors} from '../../hooks/useTheme';
 
 /** A decorative icon: the control or text beside it carries the meaning. */
@@ -15,4 +16,4 @@ const Icon = ({name, size = 20, color = 'inkMuted', style}) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

@@ -10,7 +10,14 @@ const ListFooter = ({query}) => {
   const isOffline = useIsOffline();
   const hasFailed = query.isFetchNextPageError && !query.isFetching;
   if (!isOffline && !hasFailed) {
-    return <Spinner style={styles.footer} />;
+    // Spinning out of sight would keep every frame busy.
+    return (
+      <Spinner
+        animating={query.isFetching}
+        aria-hidden={!query.isFetching}
+        style={styles.footer}
+      />
+    );
   }
   return (
     <View style={styles.footer}>

@@ -1,7 +1,8 @@
+import mapValues from 'lodash/mapValues';
 import {Platform, StyleSheet, Text as NativeText} from 'react-native';
 import {TEXT_SCALE} from '../../constants/textScale';
 import {FONTS, MAX_TEXT_SCALE, TYPE} from '../../constants/theme';
-import {useColors} from '../../hooks/useTheme';
+import {themedStyles} from '../../hooks/useTheme';
 
 // A browser knows nothing of `maxFontSizeMultiplier`.
 const capped = ({fontSize, lineHeight}, maxScale) => ({
@@ -24,7 +25,7 @@ const Text = ({
   style,
   ...props
 }) => {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
@@ -33,8 +34,8 @@ const Text = ({
         styles.text,
         variants[variant],
         TEXT_SCALE > maxScale && capped(TYPE[variant], maxScale),
-        {color: colors[color]},
-        weight && {fontFamily: FONTS[weight]},
+        inks[color],
+        weights[weight],
         tabular && styles.tabular,
         center ? styles.center : styles.start,
         style,
@@ -45,6 +46,10 @@ const Text = ({
 };
 
 const variants = StyleSheet.create(TYPE);
+const weights = StyleSheet.create(
+  mapValues(FONTS, fontFamily => ({fontFamily})),
+);
+const useInks = themedStyles(colors => mapValues(colors, color => ({color})));
 
 const styles = StyleSheet.create({
   // Without it, a browser lets one long word push its way out of a row.
