@@ -41,6 +41,13 @@ export const FIELDS = {
   search: {label: 'Search', min: 2, max: 100},
 };
 
+export const PROFILE_FIELDS = {
+  displayName: FIELDS.displayName,
+  handle: FIELDS.handle,
+  bio: FIELDS.bio,
+  websiteUrl: FIELDS.memberWebsite,
+};
+
 const lengthProblem = ({label, min, max}, text) => {
   const length =
     text.length > max * MAX_UNITS_PER_CHARACTER ? Infinity : textLength(text);

@@ -1,7 +1,7 @@
 import {firstCharacters} from './text.js';
 
 // White text keeps a contrast of 4.5 on each.
-export const MONOGRAM_COLORS = [
+const MONOGRAM_COLORS = [
   '#0F7F5F',
   '#5B4BDB',
   '#C2365F',

@@ -1,7 +1,7 @@
 import {AppRegistry} from 'react-native';
+import {BROWSER_BASE} from '../../domain/appLinks.js';
 import App from '../App';
 import {name} from '../app.json';
-import {BROWSER_BASE} from '../src/constants/links';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});

@@ -1,4 +1,5 @@
 import {basename} from 'node:path/posix';
+import {APP_SCHEME} from '../../domain/appLinks.js';
 
 /** Where things are on the website. */
 export const paths = {
@@ -26,5 +27,4 @@ export const appPaths = {
 };
 
 /** The link that opens the same screen in an installed phone app. */
-export const phoneLink = appPath =>
-  appPath.replace(appPaths.home, 'app.sunup://');
+export const phoneLink = appPath => appPath.replace(appPaths.home, APP_SCHEME);

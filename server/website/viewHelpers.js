@@ -4,6 +4,7 @@ import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
 import {shiftDay} from '../../domain/days.js';
 
 export {differenceInHours} from 'date-fns/differenceInHours';
+export {letterOf, LETTERS} from '../../domain/alphabet.js';
 export {FIRST_DAY, shiftDay, startOfDay} from '../../domain/days.js';
 export {
   FIELDS,
@@ -12,6 +13,7 @@ export {
   MAX_IMAGE_MEGABYTES,
 } from '../../domain/fields.js';
 export {monogramOf} from '../../domain/monogram.js';
+export {PROVIDER_MARKS} from '../../domain/providerMarks.js';
 export {PROVIDER_NAMES} from '../../domain/providers.js';
 export {REPORT_REASONS} from '../../domain/reports.js';
 export {countOf, formatCount} from '../../domain/text.js';

@@ -42,13 +42,6 @@ export const PALETTES = {
   },
 };
 
-export const GOOGLE_COLORS = {
-  blue: '#4285F4',
-  green: '#34A853',
-  yellow: '#FBBC05',
-  red: '#EA4335',
-};
-
 export const FONTS = {
   medium: 'PlusJakartaSans-Medium',
   semiBold: 'PlusJakartaSans-SemiBold',

@@ -1,18 +1,12 @@
 import {useMemo, useState} from 'react';
+import {letterOf, LETTERS} from '../../../domain/alphabet.js';
 import {createCategoryFinder} from '../../../domain/categoryFinder.js';
-import {foldText, toPhrase} from '../../../domain/searchText.js';
+import {toPhrase} from '../../../domain/searchText.js';
 import {usePinnedIds} from '../state/pinnedCategories';
 import {itemsOf} from '../utils/pages';
 import {useCategories} from './useCategories';
 
 export const PINNED = 'Pinned';
-const NOT_A_LETTER = '#';
-const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ', NOT_A_LETTER];
-
-const letterOf = ({name}) =>
-  foldText(name)
-    .match(/^[a-z]/)?.[0]
-    .toUpperCase() ?? NOT_A_LETTER;
 
 const toRows = (categories, section) =>
   categories.map((category, index) => ({

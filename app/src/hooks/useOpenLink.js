@@ -1,6 +1,6 @@
 import {useLinkTo} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {APP_SCHEME} from '../constants/links';
+import {APP_SCHEME} from '../../../domain/appLinks.js';
 
 /** Opens an `app.sunup://…` link inside the app, in a browser too. */
 export const useOpenLink = () => {

@@ -1,22 +1,15 @@
 import {useState} from 'react';
 import {
   checkField,
-  FIELDS,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_MEGABYTES,
+  PROFILE_FIELDS,
 } from '../../../domain/fields.js';
 import {meService} from '../services/meService';
 import {pickPhoto} from '../services/photoPicker';
 import {patchCached} from '../state/queryClient';
 import {showToast} from '../state/toast';
 import {useWrite} from './useWrite';
-
-const RULES = {
-  displayName: FIELDS.displayName,
-  handle: FIELDS.handle,
-  bio: FIELDS.bio,
-  websiteUrl: FIELDS.memberWebsite,
-};
 
 const isAboutField = error => Boolean(error.field);
 
@@ -40,8 +33,9 @@ export const useProfileForm = (me, onProblem) => {
     isShownInPlace: isAboutField,
   });
 
-  const edited = Object.keys(RULES).filter(field => field in edits);
-  const problemOf = field => checkField(RULES[field], edits[field]).problem;
+  const edited = Object.keys(PROFILE_FIELDS).filter(field => field in edits);
+  const problemOf = field =>
+    checkField(PROFILE_FIELDS[field], edits[field]).problem;
   const setProblem = (field, problem) =>
     setProblems(others => ({...others, [field]: problem}));
 
@@ -54,7 +48,7 @@ export const useProfileForm = (me, onProblem) => {
 
   return {
     fieldProps: field => ({
-      label: RULES[field].label,
+      label: PROFILE_FIELDS[field].label,
       value: edits[field] ?? me[field],
       error: problems[field],
       onChangeText: text => {

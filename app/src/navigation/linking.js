@@ -4,7 +4,7 @@ import {
   getStateFromPath,
 } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues';
-import {APP_SCHEME, AUTH_PATH, BROWSER_BASE} from '../constants/links';
+import {APP_SCHEME, AUTH_PATH, BROWSER_BASE} from '../../../domain/appLinks.js';
 import {SCREENS, TABS} from './routes';
 
 const LEADING_BASE = new RegExp(`^${BROWSER_BASE}`);

@@ -1,6 +1,6 @@
 import {Linking} from 'react-native';
 import {InAppBrowser} from 'react-native-inappbrowser-reborn';
-import {APP_SCHEME, AUTH_PATH} from '../constants/links';
+import {APP_SCHEME, AUTH_PATH} from '../../../domain/appLinks.js';
 import {PALETTES} from '../constants/theme';
 
 const RETURN_URL = APP_SCHEME + AUTH_PATH;

@@ -1,4 +1,4 @@
-import {AUTH_PATH, BROWSER_BASE} from '../constants/links';
+import {AUTH_PATH, BROWSER_BASE} from '../../../domain/appLinks.js';
 
 const LEFT_FROM = 'sunup:leftFrom';
 

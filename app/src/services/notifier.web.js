@@ -1,4 +1,4 @@
-import {BROWSER_BASE} from '../constants/links';
+import {BROWSER_BASE} from '../../../domain/appLinks.js';
 
 const {serviceWorker} = navigator;
 const IS_SUPPORTED = Boolean(serviceWorker && window.Notification);

@@ -1,7 +1,7 @@
 import {storage} from '../services/storage';
 import {onQueryData, PERSONAL, PUBLIC, queryClient} from './queryClient';
 
-/** Raise this when a reply's shape changes: older entries are then dropped. */
+/** Stored with each entry. Raise it when a reply's shape changes, and convert in `restore`. */
 const FORMAT = 1;
 
 // Together these stay well inside Android's 6 MB and a browser's 5.

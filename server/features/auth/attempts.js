@@ -7,6 +7,7 @@ import {
   randomState,
   ResponseBodyError,
 } from 'openid-client';
+import {APP_SCHEME, AUTH_PATH, BROWSER_BASE} from '../../../domain/appLinks.js';
 import {returnProblem} from '../../../domain/providers.js';
 import {cleanLine} from '../../../domain/text.js';
 import {invalid, Refusal} from '../../platform/errors.js';
@@ -17,8 +18,8 @@ export const ATTEMPT_MINUTES = 10;
 
 // No caller chooses where a code is sent. Paths are under PUBLIC_URL.
 const RETURN_ADDRESSES = {
-  phone: 'app.sunup://auth',
-  web: '/app/auth',
+  phone: APP_SCHEME + AUTH_PATH,
+  web: `${BROWSER_BASE}/${AUTH_PATH}`,
   website: '/sign-in/finish',
 };
 

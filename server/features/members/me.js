@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {FIELDS} from '../../../domain/fields.js';
+import {PROFILE_FIELDS} from '../../../domain/fields.js';
 import {invalid, signedOut} from '../../platform/errors.js';
 import {readFields} from '../../platform/fields.js';
 import {inTransaction} from '../../platform/transaction.js';
@@ -7,13 +7,6 @@ import {refuseBanned} from '../screening/index.js';
 import {indexMembers} from '../searchIndex/index.js';
 import {lockMembers} from './counters.js';
 import {memberColumns, selectMembers} from './shape.js';
-
-const PROFILE_RULES = {
-  displayName: FIELDS.displayName,
-  handle: FIELDS.handle,
-  bio: FIELDS.bio,
-  websiteUrl: FIELDS.memberWebsite,
-};
 
 /** A member as they see themselves. */
 export const readMe = async (context, memberId) => {
@@ -44,7 +37,7 @@ export const updateProfile = (context, memberId, input) =>
   inTransaction(context, async context => {
     await lockMembers(context, [memberId]);
     const before = await readMe(context, memberId);
-    const after = readFields(PROFILE_RULES, {...before, ...input});
+    const after = readFields(PROFILE_FIELDS, {...before, ...input});
     // A word that was banned later doesn't stand in the way of other edits.
     const changes = Object.entries(after).filter(
       ([field, value]) => value !== before[field],

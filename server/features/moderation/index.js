@@ -1,4 +1,4 @@
 export {eraseFromLog, listLog} from './log.js';
-export {moderate, REASON_FIELD} from './moderate.js';
+export {moderate} from './moderate.js';
 export {findMemberRecord, listSuspended, listVoters} from './people.js';
 export {listOpenReports, listUpcoming} from './queue.js';

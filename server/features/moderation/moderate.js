@@ -6,7 +6,7 @@ import {holdTarget} from '../reports/index.js';
 import {ACTIONS} from './actions.js';
 import {writeLog} from './log.js';
 
-export const REASON_FIELD = {label: 'Reason', min: 1, max: 300};
+const REASON_FIELD = {label: 'Reason', min: 1, max: 300};
 
 const refuseOthers = async ({db}, memberId) => {
   const moderator = await db.row(sql`

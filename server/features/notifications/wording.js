@@ -1,6 +1,5 @@
+import {APP_SCHEME} from '../../../domain/appLinks.js';
 import {countOf} from '../../../domain/text.js';
-
-const APP_LINK = 'app.sunup://';
 
 const WORDINGS = {
   upvote: ({actor, count, productId, productName}) => ({
@@ -9,17 +8,17 @@ const WORDINGS = {
         ? `${actor.displayName} and ${countOf(count - 1, 'other')}`
         : actor.displayName,
     body: `${countOf(count, 'new upvote')} on ${productName}`,
-    link: `${APP_LINK}products/${productId}`,
+    link: `${APP_SCHEME}products/${productId}`,
   }),
   comment: ({actor, isReply, productId, productName, commentId, excerpt}) => ({
     title: `${actor.displayName} ${isReply ? 'replied to you' : 'commented'} on ${productName}`,
     body: excerpt,
-    link: `${APP_LINK}products/${productId}?comment=${commentId}`,
+    link: `${APP_SCHEME}products/${productId}?comment=${commentId}`,
   }),
   follow: ({actor}) => ({
     title: 'New follower',
     body: `${actor.displayName} followed you`,
-    link: `${APP_LINK}makers/${actor.id}`,
+    link: `${APP_SCHEME}makers/${actor.id}`,
   }),
 };
 

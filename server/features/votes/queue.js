@@ -3,7 +3,7 @@ import {castVotes} from './cast.js';
 
 const MAX_BATCH = 500;
 const MAX_WAITING = 2500;
-const POSTGRES_LANES = 2;
+const LANES = 2;
 
 /**
  * Votes that arrive while a transaction is committing share the next one, so a
@@ -68,9 +68,6 @@ const createLane = context => {
 
 /** Returns a function that casts one vote. Lanes share no product, so none waits for another. */
 export const createVoteQueue = context => {
-  const lanes = Array.from(
-    {length: context.db.hasOneConnection ? 1 : POSTGRES_LANES},
-    () => createLane(context),
-  );
+  const lanes = Array.from({length: LANES}, () => createLane(context));
   return wish => lanes[wish.productId.charCodeAt(0) % lanes.length](wish);
 };

@@ -1,38 +1,20 @@
 import Svg, {Path} from 'react-native-svg';
-import {GOOGLE_COLORS} from '../../constants/theme';
+import {PROVIDER_MARKS} from '../../../../domain/providerMarks.js';
 import {useColors} from '../../hooks/useTheme';
 import Icon from '../common/Icon';
-
-const FONT_MARKS = {apple: 'apple', github: 'github'};
-
-const GOOGLE_PATHS = {
-  red: 'M24 9.5c3.54 0 6.71 1.22 9.21 3.6l6.85-6.85C35.9 2.38 30.47 0 24 0 14.62 0 6.51 5.38 2.56 13.22l7.98 6.19C12.43 13.72 17.74 9.5 24 9.5z',
-  blue: 'M46.98 24.55c0-1.57-.15-3.09-.38-4.55H24v9.02h12.94c-.58 2.96-2.26 5.48-4.78 7.18l7.73 6c4.51-4.18 7.09-10.36 7.09-17.65z',
-  yellow:
-    'M10.53 28.59c-.48-1.45-.76-2.99-.76-4.59s.27-3.14.76-4.59l-7.98-6.19C.92 16.46 0 20.12 0 24c0 3.88.92 7.54 2.56 10.78l7.97-6.19z',
-  green:
-    'M24 48c6.48 0 11.93-2.13 15.89-5.81l-7.73-6c-2.15 1.45-4.92 2.3-8.16 2.3-6.26 0-11.57-4.22-13.47-9.91l-7.98 6.19C6.51 42.62 14.62 48 24 48z',
-};
-
-const X_PATH =
-  'M18.244 2.25h3.308l-7.227 8.26 8.502 11.24H16.17l-5.214-6.817L4.99 21.75H1.68l7.73-8.835L1.254 2.25H8.08l4.713 6.231zm-1.161 17.52h1.833L7.084 4.126H5.117z';
 
 /** A provider's own mark: Google's in its four colours, the others in one. */
 const ProviderMark = ({provider, size = 20}) => {
   const {ink} = useColors();
-  if (provider in FONT_MARKS) {
-    return <Icon name={FONT_MARKS[provider]} size={size + 2} color="ink" />;
-  }
-  return provider === 'google' ? (
-    <Svg aria-hidden width={size} height={size} viewBox="-2 -2 52 52">
-      {Object.entries(GOOGLE_PATHS).map(([color, path]) => (
-        <Path key={color} d={path} fill={GOOGLE_COLORS[color]} />
+  const mark = PROVIDER_MARKS[provider];
+  return mark ? (
+    <Svg aria-hidden width={size} height={size} viewBox={mark.viewBox}>
+      {mark.shapes.map(({fill = ink, d}) => (
+        <Path key={fill} d={d} fill={fill} />
       ))}
     </Svg>
   ) : (
-    <Svg aria-hidden width={size} height={size} viewBox="-1 -1 26 26">
-      <Path d={X_PATH} fill={ink} />
-    </Svg>
+    <Icon name={provider} size={size + 2} color="ink" />
   );
 };
 
