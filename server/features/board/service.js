@@ -10,7 +10,7 @@ import {
   isPublic,
   productColumns,
   rankOrder,
-  selectProducts,
+  selectProductList,
   unrankedColumns,
 } from '../products/index.js';
 
@@ -33,7 +33,7 @@ export const readDay = async (context, dayOrToday) => {
   if (!isDay(day) || day < FIRST_DAY || day > today) {
     throw invalid(`Choose a day from ${FIRST_DAY} to ${today}.`);
   }
-  const items = await selectProducts(
+  const items = await selectProductList(
     context,
     sql`
       select ${unrankedColumns}, row_number() over (order by ${rankOrder}) as rank
@@ -54,7 +54,7 @@ export const readDayAndPrevious = async (context, dayOrToday) => {
 };
 
 export const readTrending = (context, period) =>
-  selectProducts(
+  selectProductList(
     context,
     sql`
       select ${productColumns} from products p

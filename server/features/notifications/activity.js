@@ -19,8 +19,10 @@ const entryDay = utcDay(sql`a.created_at`);
 const isWithin = ({since, before: [time, id]}) =>
   sql`a.created_at > ${since} and (a.created_at, a.id) < (${time}::timestamptz, ${id})`;
 
-// A limit that the planner can't see gives one plan, which is then kept.
-const limitOf = ({most}) => sql`limit (select ${most}::integer)`;
+// Values that the planner can't see give one plan, which is then kept.
+const unseen = (value, type) => sql`(select ${value}::${sql.raw(type)})`;
+
+const limitOf = ({most}) => sql`limit ${unseen(most, 'integer')}`;
 
 const entries = (span, condition = sql`true`) => sql`
   select a.* from activity a
@@ -54,15 +56,17 @@ const groupSize = memberId => sql`
       and ${entryDay} = ${utcDay(sql`latest.created_at`)} and a.product_id = latest.product_id)
   else 1 end`;
 
-const listWith = (select, size) => async (context, memberId, page) => {
-  const before = readCursor(page.cursor, ['time', 'id']) ?? END_OF_TIME;
+const listWith = (select, size) => async (context, readerId, page) => {
+  const memberId = unseen(readerId, 'text');
+  const [time, id] = readCursor(page.cursor, ['time', 'id']) ?? END_OF_TIME;
+  const before = [unseen(time, 'timestamptz'), id];
   const readUntil = sql`coalesce(
     (select read_until from activity_reads where member_id = ${memberId}), ${START_OF_TIME})`;
   const shown = {memberId, since: START_OF_TIME, before, most: page.limit + 1};
   const unread = {
     memberId,
     since: readUntil,
-    before: END_OF_TIME,
+    before: END_OF_TIME.map(sql.lit),
     most: MAX_UNREAD_COUNT,
   };
   const rows = await context.db.rows(sql`

@@ -14,6 +14,7 @@ export {
   productFields,
   productSchema,
   rankOrder,
+  selectProductList,
   selectProductPage,
   selectProducts,
   unrankedColumns,

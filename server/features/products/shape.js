@@ -20,11 +20,12 @@ export const fromProductsAbove = sql`
 
 export const dayRank = sql`(select count(*) + 1 ${fromProductsAbove})`;
 
-// Lists are far quicker to read as JSON than as PostgreSQL's arrays.
+// Named to suit `json_agg` too. JSON is far quicker to read than PostgreSQL's arrays.
 export const unrankedColumns = sql`
-  p.id, p.name, p.tagline, p.logo_id, p.launch_day, p.vote_count, p.version,
-  p.comment_count, p.created_at,
-  to_json(p.maker_ids) as maker_ids, to_json(p.category_ids) as category_ids`;
+  p.id, p.name, p.tagline, p.logo_id as "logoId", p.launch_day as "launchDay",
+  p.vote_count as "voteCount", p.version, p.comment_count as "commentCount",
+  to_json(p.maker_ids) as "makerIds", to_json(p.category_ids) as "categoryIds",
+  p.created_at as "createdAt"`;
 
 export const productColumns = sql`${unrankedColumns}, ${dayRank} as rank`;
 
@@ -53,17 +54,25 @@ export const categoriesById = ({db, cache}) =>
     return new Map(rows.map(category => [category.id, category]));
   });
 
-/** Runs a query that selects `productColumns`, and returns Products. */
-export const selectProducts = async (context, query) => {
+const toProducts = async (context, products) => {
   const categories = await categoriesById(context);
-  const products = await context.db.rows(query);
   for (const product of products) {
+    product.createdAt = new Date(product.createdAt);
     product.logoUrl = imageUrl(context, product.logoId);
     product.categories = product.categoryIds
       .map(id => categories.get(id))
       .filter(Boolean);
   }
   return products;
+};
+
+/** Runs a query that selects `productColumns`, and returns Products. */
+export const selectProducts = async (context, query) => toProducts(context, await context.db.rows(query));
+
+/** `selectProducts` for a long list, which is quicker to read as one value. */
+export const selectProductList = async (context, query) => {
+  const {list} = await context.db.row(sql`select json_agg(listed) as list from (${query}) listed`);
+  return toProducts(context, list ?? []);
 };
 
 /** `selectProducts` for a query that ends in `limit ${limit + 1}`. */

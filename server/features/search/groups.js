@@ -5,13 +5,13 @@ import {
   productColumns,
   rankOrder,
   selectProducts,
-  unrankedColumns,
+
 } from '../products/index.js';
 import {bestMatches, MEMBERS, PRODUCTS} from '../searchIndex/index.js';
 
 // The index holds everything. These two decide what a search may show of it.
 export const visibleProduct = context =>
-  sql`select ${unrankedColumns} from products p where p.id = entry.id and ${isPublic(context)}`;
+  sql`select p.* from products p where p.id = entry.id and ${isPublic(context)}`;
 export const visibleMember = sql`select * from members where id = entry.id and not suspended`;
 
 const findProducts = (context, page) => {
