@@ -11,6 +11,12 @@ const POSTGRES_ADDRESS = /^postgres(ql)?:\/\//;
 
 const DEMO_SETTINGS = {
   DEMO_DATABASE: {type: 'string'},
+  DEMO_PROVIDER_PORT: {
+    type: 'integer',
+    minimum: 1,
+    maximum: 65535,
+    description: 'a port number',
+  },
   DEMO_SAMPLE: {
     enum: ['usual', 'large', 'none'],
     default: 'usual',
@@ -35,11 +41,13 @@ export const readDemoSettings = env => {
   refuseRealUse(env);
   const {
     DEMO_SAMPLE: sample,
+    DEMO_PROVIDER_PORT: providerPort,
     DEMO_DATABASE: database = join(import.meta.dirname, '.data', sample),
   } = parseSettings(DEMO_SETTINGS, env);
   const isPostgres = POSTGRES_ADDRESS.test(database);
   return {
     sample,
+    providerPort,
     isInMemory: database === 'memory',
     serverEnv: {
       LOG_LEVEL: 'warn',

@@ -30,11 +30,12 @@ export const startDemo = async (
   env,
   {report, clock = createSettableClock()} = {},
 ) => {
-  const {sample, isInMemory, serverEnv} = readDemoSettings(env);
+  const {sample, providerPort, isInMemory, serverEnv} = readDemoSettings(env);
   const url = readSettings(serverEnv).PUBLIC_URL;
   const provider = await startLocalProvider({
     publicUrl: url,
     logins: TEST_LOGINS,
+    port: providerPort,
   });
   try {
     const context = await openContext({

@@ -40,7 +40,11 @@ const settingsFor = (url, {provider, manner}) => {
  * at `publicUrl`. Its page offers `logins`: `[{login, name, note}]`.
  * `settings` points a server at it; `appleGrants` and `setDown` serve tests.
  */
-export const startLocalProvider = async ({publicUrl, logins = []}) => {
+export const startLocalProvider = async ({
+  publicUrl,
+  logins = [],
+  port = 0,
+}) => {
   const app = Fastify({forceCloseConnections: true}).register(formbody);
   const keys = await generateKeyPair(KEY_HEADER.alg);
   const grants = new Map();
@@ -75,7 +79,7 @@ export const startLocalProvider = async ({publicUrl, logins = []}) => {
   for (const options of providers) {
     app.register(endpoints, {...options, prefix: `/${options.provider}`});
   }
-  const url = await app.listen({host: '127.0.0.1', port: 0});
+  const url = await app.listen({host: '127.0.0.1', port});
 
   return {
     url,

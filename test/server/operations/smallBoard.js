@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import {storeImage} from '../../../server/features/images/index.js';
 import {startTestServer} from '../../support/server.js';
 
-const AWKWARD_TEXT =
+export const AWKWARD_TEXT =
   'Quotes " \' \\ (brackets), commas\nand lines: 日本語 🌅 NULL';
 
 /**
