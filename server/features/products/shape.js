@@ -67,11 +67,14 @@ const toProducts = async (context, products) => {
 };
 
 /** Runs a query that selects `productColumns`, and returns Products. */
-export const selectProducts = async (context, query) => toProducts(context, await context.db.rows(query));
+export const selectProducts = async (context, query) =>
+  toProducts(context, await context.db.rows(query));
 
 /** `selectProducts` for a long list, which is quicker to read as one value. */
 export const selectProductList = async (context, query) => {
-  const {list} = await context.db.row(sql`select json_agg(listed) as list from (${query}) listed`);
+  const {list} = await context.db.row(
+    sql`select json_agg(listed) as list from (${query}) listed`,
+  );
   return toProducts(context, list ?? []);
 };
 

@@ -5,7 +5,6 @@ import {
   productColumns,
   rankOrder,
   selectProducts,
-
 } from '../products/index.js';
 import {bestMatches, MEMBERS, PRODUCTS} from '../searchIndex/index.js';
 
