@@ -72,7 +72,7 @@ test('a photo can be chosen and removed, and a wrong file is refused in words', 
   }
 
   const create = {width: 40, height: 30, channels: 3, background: 'teal'};
-  const avatars = page.locator('img[src*="/images/"]');
+  const avatars = page.locator('[style*="/images/"]');
   await choosePhoto(page, 'image/png', await sharp({create}).png().toBuffer());
   await expect(avatars.last()).toBeVisible();
   await press(page, 'Remove photo');
