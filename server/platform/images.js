@@ -4,14 +4,22 @@ import {
   MAX_IMAGE_MEGABYTES,
   MAX_IMAGE_MEGAPIXELS,
 } from '../../domain/fields.js';
-import {invalid, tooLarge} from './errors.js';
+import {invalid, tooLarge, unavailable} from './errors.js';
 
 const SIDE = 256;
+const MAX_WAITING_IMAGES = 50;
 const TRANSPARENT = {r: 0, g: 0, b: 0, alpha: 0};
 
 // A small SVG can take minutes to draw, so no limit on size would bound it.
 sharp.block({operation: ['VipsForeignLoadSvg']});
 sharp.cache(false);
+
+/** Call it before drawing: sharp's own queue has no end. */
+export const refuseWhenImagesWait = () => {
+  if (sharp.counters().queue >= MAX_WAITING_IMAGES) {
+    throw unavailable();
+  }
+};
 
 export const imageTooLarge = field =>
   tooLarge(`An image can be at most ${MAX_IMAGE_MEGABYTES} MB.`, {field});
@@ -35,6 +43,7 @@ export const encodeImage = async (bytes, {fit, field}) => {
   if (bytes.length === 0) {
     refuseFile();
   }
+  refuseWhenImagesWait();
   const image = sharp(bytes, {limitInputPixels: false, autoOrient: true});
   const {width, height} = await image.metadata().catch(refuseFile);
   if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6) {

@@ -1,10 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
-import underPressure from '@fastify/under-pressure';
-import {tooFast, unavailable} from './errors.js';
+import {tooFast} from './errors.js';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 
-const MAX_EVENT_LOOP_DELAY_MS = 3000;
 const TRACKED_CLIENTS = 50_000;
 
 const byMember = request => request.viewer.memberId;
@@ -19,14 +17,10 @@ const RATES = {
 };
 
 /**
- * Sheds load when the process falls behind, counts every request by address,
- * and offers the other rates as hooks: `preHandler: app.limit.posts`.
+ * Counts every request by address, and offers the other rates as hooks:
+ * `preHandler: app.limit.posts`.
  */
 export const addLimits = async (app, {RATE_LIMIT_SCALE}) => {
-  await app.register(underPressure, {
-    maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS,
-    pressureHandler: () => Promise.reject(unavailable()),
-  });
   await app.register(rateLimit, {global: false});
 
   const toHook = rate => {

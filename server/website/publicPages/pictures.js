@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import {findImage} from '../../features/images/index.js';
 import {readProduct} from '../../features/products/index.js';
 import {notFound} from '../../platform/errors.js';
+import {refuseWhenImagesWait} from '../../platform/images.js';
 import {sharedBody} from '../../platform/sharedReply.js';
 import {KEPT_FOR_GOOD} from '../assets.js';
 import {sharedViews} from './sharedView.js';
@@ -45,6 +46,7 @@ export const pictures = async (app, {context}) => {
       if (!image) {
         throw notFound('This image');
       }
+      refuseWhenImagesWait();
       return frameImage(image.bytes);
     }),
   );
