@@ -21,6 +21,7 @@ create table products (
 
 create index products_by_day on products (launch_day, vote_count desc, created_at, id)
   where not hidden;
+create index hidden_products_by_day on products (launch_day) where hidden;
 create index products_by_votes on products (vote_count desc, created_at, id, launch_day)
   where not hidden;
 create index products_by_website on products using hash (website_key);

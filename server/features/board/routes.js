@@ -4,6 +4,7 @@ import * as schema from '../../platform/schemas.js';
 import {sharedReply} from '../../platform/sharedReply.js';
 import {productSchema} from '../products/index.js';
 import {readDay, readDayAndPrevious, readTrending} from './service.js';
+import {readDayStamp} from './stamp.js';
 
 const dayFields = {
   day: schema.day,
@@ -31,8 +32,11 @@ export const routes = async (app, {context}) => {
         },
       },
     },
-    sharedReply(context, ({params, query}) =>
-      (query.previous ? readDayAndPrevious : readDay)(context, params.day),
+    sharedReply(
+      context,
+      ({params, query}) =>
+        (query.previous ? readDayAndPrevious : readDay)(context, params.day),
+      ({params, query}) => !query.previous && readDayStamp(context, params.day),
     ),
   );
 

@@ -14,6 +14,7 @@ export {
   productFields,
   productSchema,
   rankOrder,
+  readCategoryLabels,
   selectProductList,
   selectProductPage,
   selectProducts,

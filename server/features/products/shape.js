@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import {sql} from 'kysely';
 import {toPage} from '../../platform/paging.js';
 import * as schema from '../../platform/schemas.js';
@@ -48,14 +49,20 @@ export const productFields = {
 
 export const productSchema = schema.object(productFields);
 
-export const categoriesById = ({db, cache}) =>
-  cache.read({key: 'categoriesById', until: 'categories:changed'}, async () => {
-    const rows = await db.rows(sql`select id, slug, name from categories`);
-    return new Map(rows.map(category => [category.id, category]));
+/** What products say of their categories, `byId`, and a `stamp` that changes with it. */
+export const readCategoryLabels = ({db, cache}) =>
+  cache.read({key: 'categoryLabels', until: 'categories:changed'}, async () => {
+    const rows = await db.rows(
+      sql`select id, slug, name from categories order by id`,
+    );
+    return {
+      byId: new Map(rows.map(category => [category.id, category])),
+      stamp: hash('sha1', JSON.stringify(rows)),
+    };
   });
 
 const toProducts = async (context, products) => {
-  const categories = await categoriesById(context);
+  const {byId: categories} = await readCategoryLabels(context);
   for (const product of products) {
     product.createdAt = new Date(product.createdAt);
     product.logoUrl = imageUrl(context, product.logoId);

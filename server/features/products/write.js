@@ -7,7 +7,7 @@ import {indexProducts, unindexProducts} from '../searchIndex/index.js';
 import {lockProducts} from './counters.js';
 import {checkProduct} from './draft.js';
 import {productNotFound, readAnyProduct} from './read.js';
-import {categoriesById} from './shape.js';
+import {readCategoryLabels} from './shape.js';
 import {websiteKey} from './website.js';
 
 // A day that has not come is nobody's business, so its changes stay quiet.
@@ -22,7 +22,7 @@ const announceDays = ({events, clock}, products) => {
 
 const readDraft = async (context, draft) => {
   const {values, problems} = checkProduct(draft);
-  const categories = await categoriesById(context);
+  const {byId: categories} = await readCategoryLabels(context);
   if (!values.categoryIds.every(id => categories.has(id))) {
     problems.categoryIds = 'Choose categories from the list.';
   }

@@ -1,5 +1,5 @@
 import {FIRST_DAY, isDay, shiftDay} from '../../../domain/days.js';
-import {readDay} from '../../features/board/index.js';
+import {readDay, readDayStamp} from '../../features/board/index.js';
 import {
   listCategories,
   listCategoryProducts,
@@ -38,12 +38,16 @@ export const pages = async (app, {context}) => {
 
   app.get(
     '/days/:day',
-    page('public/day', async ({params: {day}}) => {
-      if (day !== 'today' && !hasBoard(context, day)) {
-        throw noSuchPage();
-      }
-      return {board: await readDay(context, day)};
-    }),
+    page(
+      'public/day',
+      async ({params: {day}}) => {
+        if (day !== 'today' && !hasBoard(context, day)) {
+          throw noSuchPage();
+        }
+        return {board: await readDay(context, day)};
+      },
+      ({params}) => readDayStamp(context, params.day),
+    ),
   );
 
   app.get(
