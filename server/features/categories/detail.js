@@ -4,30 +4,34 @@ import {isPublic} from '../products/index.js';
 import {findCategory, listCategories} from './list.js';
 import {listedRank} from './products.js';
 
-const LEADING_PRODUCTS = sql.lit(100);
-const SHORTLISTED_MAKERS = sql.lit(12);
-const TOP_MAKERS = sql.lit(3);
+const TOP_PRODUCT_LIMIT = sql.lit(100);
+const CANDIDATE_MAKER_LIMIT = sql.lit(12);
+const TOP_MAKER_LIMIT = sql.lit(3);
 const RELATED_CATEGORIES = sql.lit(6);
 
-// Adding up a whole category would take longer the larger it grew, so the makers
-// of its leading products are shortlisted, and only theirs are counted in full.
-const listTopMakers = async (context, id) => {
+// To keep the cost independent of the category's size, candidates come from its
+// top TOP_PRODUCT_LIMIT products, and only candidates get a full aggregation.
+const listTopMakers = async (context, categoryId) => {
   const makers = await context.db.rows(sql`
-    select ${memberColumns}, total.* from (
-      select m.* from (
-        select unnest((select maker_ids from products where id = c.product_id)) as id, c.vote_count
-        from (
-          select * from category_products c
-          where c.category_id = ${id} and c.launch_day <= ${context.clock.today()}
-          order by ${listedRank} limit ${LEADING_PRODUCTS}) c
-      ) credit join members m on m.id = credit.id and not m.suspended
-      group by m.id order by sum(credit.vote_count) desc, m.id limit ${SHORTLISTED_MAKERS}
-    ) m, lateral (
+    with top_products as (
+      select c.product_id, c.vote_count from category_products c
+      where c.category_id = ${categoryId} and c.launch_day <= ${context.clock.today()}
+      order by ${listedRank} limit ${TOP_PRODUCT_LIMIT}
+    ), maker_votes as (
+      select unnest((select maker_ids from products where id = product_id)) as maker_id, vote_count
+      from top_products
+    ), candidates as (
+      select maker_id from maker_votes
+      where maker_id not in (select id from members where suspended)
+      group by maker_id order by sum(vote_count) desc, maker_id limit ${CANDIDATE_MAKER_LIMIT}
+    )
+    select ${memberColumns}, total.*
+    from candidates join members m on m.id = candidates.maker_id, lateral (
       select sum(p.vote_count) as upvote_count, count(*) as launch_count
-      from product_makers made join products p on p.id = made.product_id
-      where made.member_id = m.id and ${id} = any(p.category_ids) and ${isPublic(context)}
+      from product_makers pm join products p on p.id = pm.product_id
+      where pm.member_id = m.id and ${categoryId} = any(p.category_ids) and ${isPublic(context)}
     ) total
-    order by total.upvote_count desc, total.launch_count desc, m.id limit ${TOP_MAKERS}`);
+    order by total.upvote_count desc, total.launch_count desc, m.id limit ${TOP_MAKER_LIMIT}`);
   return makers.map(maker => toMember(context, maker));
 };
 
